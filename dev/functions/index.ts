@@ -1,0 +1,8 @@
+import {createFunctions} from '@servitakt/functions/src/createFunctions';
+import {createDevDependencies} from './createDevDependencies';
+
+export const {executeCommands, requestSignInCode, verifySignInCode} =
+  createFunctions({
+    secrets: [],
+    createDependencies: createDevDependencies,
+  });

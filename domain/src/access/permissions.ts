@@ -1,0 +1,35 @@
+import {z} from 'zod';
+
+export const roleSchema = z.enum([
+  'technician',
+  'dispatcher',
+  'manager',
+  'admin',
+  'reseller',
+  'portal',
+]);
+export type Role = z.infer<typeof roleSchema>;
+
+const ADMINS = ['admin', 'reseller'] as const;
+const MANAGERS = ['manager', ...ADMINS] as const;
+const DISPATCHERS = ['dispatcher', ...ADMINS] as const;
+const STAFF = ['technician', 'dispatcher', 'manager', ...ADMINS] as const;
+
+/** The one permission table. The server, the app and the rules tests read it. */
+const rolesByPermission = {
+  readOrganisation: STAFF,
+  workTickets: STAFF,
+  assignTickets: DISPATCHERS,
+  readCustomers: STAFF,
+  addContacts: STAFF,
+  manageCustomers: MANAGERS,
+  manageMailboxes: ADMINS,
+  readAuditLog: ADMINS,
+} satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof rolesByPermission;
+
+export function hasPermission(role: Role, permission: Permission): boolean {
+  const roles: readonly Role[] = rolesByPermission[permission];
+  return roles.includes(role);
+}

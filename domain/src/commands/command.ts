@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {customerCommands} from '../customers/commands';
+import {idSchema, instantSchema} from '../records/fields';
+import {ticketCommands} from '../tickets/commands';
+import type {CommandDefinition} from './commandDefinition';
+
+export const MAX_BATCH_SIZE = 25;
+export const MAX_COMMAND_AGE_DAYS = 90;
+
+const commands = {
+  ...customerCommands,
+  ...ticketCommands,
+};
+
+export type CommandType = keyof typeof commands;
+
+export type PayloadOf<Type extends CommandType> = z.output<
+  (typeof commands)[Type]['payloadSchema']
+>;
+
+export const commandDefinitions: Record<CommandType, CommandDefinition> =
+  commands;
+
+export function isCommandType(type: string): type is CommandType {
+  return Object.keys(commands).includes(type);
+}
+
+/** `type` and `payload` are validated per command, so that one bad command cannot block a batch. */
+export const commandSchema = z.object({
+  id: idSchema.max(64),
+  type: z.string(),
+  schemaVersion: z.number().int(),
+  createdAt: instantSchema,
+  payload: z.unknown(),
+});
+export type Command = z.infer<typeof commandSchema>;
+
+export const commandBatchSchema = z.object({
+  commands: z.array(commandSchema).max(MAX_BATCH_SIZE),
+});

@@ -1,0 +1,32 @@
+import type {PaidPlan} from '../access/plans';
+
+/** A business rule that a command can violate. The app has one message for each. */
+export type Rule =
+  'assigneeUnavailable' | 'contactOfOtherCustomer' | 'mailDomainInUse';
+
+/** Why a command was rejected. Repeating the command unchanged gives the same result. */
+export type Failure =
+  | {kind: 'permissionDenied'}
+  | {kind: 'planRequired'; plan: PaidPlan}
+  | {kind: 'readOnly'}
+  | {kind: 'notFound'}
+  | {kind: 'alreadyExists'}
+  | {kind: 'invalidInput'; fields: string[]}
+  | {kind: 'invalidTransition'; fromName: string; toName: string}
+  | {kind: 'ruleViolated'; rule: Rule}
+  | {kind: 'commandExpired'}
+  | {kind: 'unsupportedCommand'}
+  | {kind: 'internal'};
+
+export class FailureError extends Error {
+  constructor(readonly failure: Failure) {
+    super(`Command rejected: ${JSON.stringify(failure)}`);
+  }
+}
+
+export function assertRule(
+  rule: Rule,
+  isSatisfied: boolean,
+): asserts isSatisfied {
+  if (!isSatisfied) throw new FailureError({kind: 'ruleViolated', rule});
+}

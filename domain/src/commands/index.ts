@@ -1,0 +1,5 @@
+export * from './authorize';
+export * from './command';
+export * from './failure';
+export * from './fieldUpdate';
+export * from './receipt';

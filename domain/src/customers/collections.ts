@@ -1,0 +1,16 @@
+import type {CollectionDefinition} from '../records/collectionDefinition';
+import {contactSchema} from './contact';
+import {customerSchema} from './customer';
+
+export const customerCollections = {
+  customers: {
+    schema: customerSchema,
+    readableBy: 'readCustomers',
+    isDepartmentScoped: true,
+  },
+  contacts: {
+    schema: contactSchema,
+    readableBy: 'readCustomers',
+    isDepartmentScoped: true,
+  },
+} satisfies Record<string, CollectionDefinition>;

@@ -1,0 +1,3 @@
+export * from './contact';
+export * from './customer';
+export * from './queries';

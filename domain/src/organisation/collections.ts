@@ -1,0 +1,15 @@
+import type {CollectionDefinition} from '../records/collectionDefinition';
+import {departmentSchema} from './department';
+import {preferencesSchema} from './preferences';
+import {accountSchema, userSchema} from './user';
+
+export const organisationCollections = {
+  accounts: {schema: accountSchema, readableBy: 'server', isTopLevel: true},
+  users: {schema: userSchema, readableBy: 'readOrganisation'},
+  departments: {schema: departmentSchema, readableBy: 'readOrganisation'},
+  preferences: {
+    schema: preferencesSchema,
+    readableBy: 'owner',
+    isOwnerWritable: true,
+  },
+} satisfies Record<string, CollectionDefinition>;

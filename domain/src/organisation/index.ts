@@ -1,0 +1,4 @@
+export * from './department';
+export * from './preferences';
+export * from './queries';
+export * from './user';

@@ -1,0 +1,9 @@
+import {defineQuery} from '../queries/queryDefinition';
+
+export const organisationQueries = {
+  users: defineQuery({
+    collection: 'users',
+    equalityFields: ['active'],
+    orderBy: [{field: 'name', direction: 'asc'}],
+  }),
+};

@@ -1,0 +1,13 @@
+import {customerQueries} from '../customers/queries';
+import {organisationQueries} from '../organisation/queries';
+import {ticketQueries} from '../tickets/queries';
+import {workflowQueries} from '../workflow/queries';
+import type {QueryDefinition} from './queryDefinition';
+
+/** Every query of the app and the server. Run `npm run indexes` after changing one. */
+export const queryCatalog: QueryDefinition[] = [
+  customerQueries,
+  organisationQueries,
+  ticketQueries,
+  workflowQueries,
+].flatMap(queries => Object.values<QueryDefinition>(queries));

@@ -1,0 +1,4 @@
+export * from './catalog';
+export * from './evaluateQuery';
+export * from './queryDefinition';
+export * from './scopeQuery';

@@ -1,0 +1,40 @@
+import type {DepartmentScope} from '../access/scope';
+import {
+  collectionDefinitions,
+  type CollectionName,
+} from '../records/collections';
+import type {Filter, RecordQuery} from './queryDefinition';
+
+type Reader = DepartmentScope & {id: string};
+
+/** Returns the filters that the security rules demand of `reader`. */
+export function getScopeFilters(
+  collection: CollectionName,
+  reader: Reader,
+): Filter[] {
+  const {readableBy, isDepartmentScoped} = collectionDefinitions[collection];
+  if (readableBy === 'owner') {
+    return [{field: 'ownerId', operator: '==', value: reader.id}];
+  }
+  if (isDepartmentScoped && reader.visibleDepartmentIds) {
+    return [
+      {
+        field: 'departmentId',
+        operator: 'in',
+        value: reader.visibleDepartmentIds,
+      },
+    ];
+  }
+  return [];
+}
+
+/** Rules do not filter, so every client query passes through this function. */
+export function scopeQuery<Name extends CollectionName>(
+  query: RecordQuery<Name>,
+  reader: Reader,
+): RecordQuery<Name> {
+  return {
+    ...query,
+    filters: [...query.filters, ...getScopeFilters(query.collection, reader)],
+  };
+}

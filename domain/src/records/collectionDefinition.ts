@@ -1,0 +1,18 @@
+import type {z} from 'zod';
+import type {Permission} from '../access/permissions';
+
+export interface CollectionDefinition {
+  schema: z.ZodType;
+  /** Who may read a document: roles with the permission, its `ownerId`, or no client. */
+  readableBy: Permission | 'owner' | 'server';
+  /** The collection is at the database root instead of below `tenants/{tenantId}`. */
+  isTopLevel?: boolean;
+  /** Documents carry `departmentId`, and rules, queries and commands enforce it. */
+  isDepartmentScoped?: boolean;
+  /** The owner writes the document directly. Every other write is a server write. */
+  isOwnerWritable?: boolean;
+  /** Audit entries record the change without the field values. */
+  isSecret?: boolean;
+  /** Large or free-form fields that Firestore must not index. */
+  unindexedFields?: readonly string[];
+}

@@ -1,0 +1,49 @@
+import type {z} from 'zod';
+import {auditCollections} from '../audit/auditEntry';
+import {commandCollections} from '../commands/receipt';
+import {customerCollections} from '../customers/collections';
+import {organisationCollections} from '../organisation/collections';
+import {tenantCollections} from '../tenants/collections';
+import {ticketCollections} from '../tickets/collections';
+import {workflowCollections} from '../workflow/workflowStatus';
+import type {CollectionDefinition} from './collectionDefinition';
+
+const collections = {
+  ...auditCollections,
+  ...commandCollections,
+  ...customerCollections,
+  ...organisationCollections,
+  ...tenantCollections,
+  ...ticketCollections,
+  ...workflowCollections,
+};
+
+export type CollectionName = keyof typeof collections;
+
+export type RecordOf<Name extends CollectionName> = z.infer<
+  (typeof collections)[Name]['schema']
+>;
+
+export const collectionDefinitions: Record<
+  CollectionName,
+  CollectionDefinition
+> = collections;
+
+export const collectionNames = Object.keys(collections) as CollectionName[];
+
+export function getCollectionPath(
+  tenantId: string,
+  collection: CollectionName,
+): string {
+  return collectionDefinitions[collection].isTopLevel
+    ? collection
+    : `tenants/${tenantId}/${collection}`;
+}
+
+export function getRecordPath(
+  tenantId: string,
+  collection: CollectionName,
+  id: string,
+): string {
+  return `${getCollectionPath(tenantId, collection)}/${id}`;
+}

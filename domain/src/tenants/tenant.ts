@@ -1,0 +1,43 @@
+import {z} from 'zod';
+import {planSchema} from '../access/plans';
+import {
+  idSchema,
+  instantSchema,
+  languageSchema,
+  nameSchema,
+  recordSchema,
+} from '../records/fields';
+
+export const germanStateSchema = z.enum([
+  'BW',
+  'BY',
+  'BE',
+  'BB',
+  'HB',
+  'HH',
+  'HE',
+  'MV',
+  'NI',
+  'NW',
+  'RP',
+  'SL',
+  'SN',
+  'ST',
+  'SH',
+  'TH',
+]);
+export type GermanState = z.infer<typeof germanStateSchema>;
+
+export const tenantSchema = recordSchema.extend({
+  schemaVersion: z.number().int(),
+  name: nameSchema,
+  /** Null until the company has named its state. */
+  state: germanStateSchema.nullable(),
+  language: languageSchema,
+  parentTenantId: idSchema.nullable(),
+  plan: planSchema,
+  trialEndsAt: instantSchema,
+  isReadOnly: z.boolean(),
+  billingMode: z.enum(['wholesale', 'direct']),
+});
+export type Tenant = z.infer<typeof tenantSchema>;

@@ -1,0 +1,119 @@
+import {assertRule} from '../commands/failure';
+import type {Contact} from '../customers/contact';
+import {getCustomerScope, type Customer} from '../customers/customer';
+import type {Draft} from '../records/fields';
+import {buildSearchTokens} from '../search/searchTokens';
+import type {WorkflowStatus} from '../workflow/workflowStatus';
+import {prioritySchema, type Ticket, type TicketFields} from './ticket';
+
+/** The records that a ticket refers to, reduced to the fields that it copies. */
+export interface TicketReferences {
+  customer: Pick<Customer, 'id' | 'name' | 'departmentId'> | null;
+  contact: Pick<Contact, 'id' | 'name' | 'customerId'> | null;
+  assignee: {id: string; name: string} | null;
+}
+
+export type TicketContent = Omit<
+  TicketFields,
+  'customerId' | 'contactId' | 'assigneeId'
+>;
+
+/** Reads the references back from the copies in `ticket`. */
+export function getTicketReferences(ticket: Draft<Ticket>): TicketReferences {
+  const {customerId, contactId, assigneeId, departmentId} = ticket;
+  return {
+    customer: customerId
+      ? {id: customerId, name: ticket.customerName ?? '', departmentId}
+      : null,
+    contact:
+      customerId && contactId
+        ? {id: contactId, name: ticket.contactName ?? '', customerId}
+        : null,
+    assignee: assigneeId
+      ? {id: assigneeId, name: ticket.assigneeName ?? ''}
+      : null,
+  };
+}
+
+type EditedTicket = Omit<
+  Draft<Ticket>,
+  | 'id'
+  | 'number'
+  | 'source'
+  | 'requesterEmail'
+  | 'slaDueAt'
+  | keyof StatusFields
+>;
+
+/** Returns the editable fields together with everything that is derived from them. */
+export function deriveTicketFields(
+  {
+    number,
+    requesterEmail,
+    title,
+    description,
+    priority,
+    estimatedMinutes,
+  }: TicketContent & Pick<Ticket, 'number' | 'requesterEmail'>,
+  {customer, contact, assignee}: TicketReferences,
+): EditedTicket {
+  assertRule(
+    'contactOfOtherCustomer',
+    !contact || contact.customerId === customer?.id,
+  );
+  const customerName = customer?.name ?? null;
+  const contactName = contact?.name ?? null;
+  return {
+    title,
+    description,
+    priority,
+    estimatedMinutes,
+    ...getCustomerScope(customer),
+    customerName,
+    contactId: contact?.id ?? null,
+    contactName,
+    assigneeId: assignee?.id ?? null,
+    assigneeName: assignee?.name ?? null,
+    priorityRank: prioritySchema.options.indexOf(priority),
+    searchTokens: buildSearchTokens([
+      number,
+      customerName,
+      title,
+      contactName,
+      requesterEmail,
+    ]),
+  };
+}
+
+type StatusFields = Pick<Ticket, 'statusId' | 'isClosed' | 'closedAt'>;
+
+export function deriveStatusFields(
+  status: WorkflowStatus,
+  now: number,
+): StatusFields {
+  return {
+    statusId: status.id,
+    isClosed: status.isClosed,
+    closedAt: status.isClosed ? now : null,
+  };
+}
+
+export function buildTicket(
+  fields: TicketContent &
+    Pick<Ticket, 'id' | 'number' | 'source' | 'requesterEmail'>,
+  references: TicketReferences,
+  initialStatus: WorkflowStatus,
+): Draft<Ticket> {
+  const {id, number, source, requesterEmail} = fields;
+  return {
+    id,
+    number,
+    source,
+    requesterEmail,
+    statusId: initialStatus.id,
+    isClosed: false,
+    closedAt: null,
+    slaDueAt: null,
+    ...deriveTicketFields(fields, references),
+  };
+}

@@ -1,0 +1,18 @@
+import type {CollectionDefinition} from '../records/collectionDefinition';
+import {ticketSchema} from './ticket';
+import {ticketEntrySchema} from './ticketEntry';
+
+export const ticketCollections = {
+  tickets: {
+    schema: ticketSchema,
+    readableBy: 'workTickets',
+    isDepartmentScoped: true,
+    unindexedFields: ['description'],
+  },
+  ticketEntries: {
+    schema: ticketEntrySchema,
+    readableBy: 'workTickets',
+    isDepartmentScoped: true,
+    unindexedFields: ['body', 'events'],
+  },
+} satisfies Record<string, CollectionDefinition>;

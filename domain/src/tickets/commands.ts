@@ -1,0 +1,31 @@
+import {z} from 'zod';
+import type {CommandDefinition} from '../commands/commandDefinition';
+import {buildFieldUpdateSchema} from '../commands/fieldUpdate';
+import {idSchema} from '../records/fields';
+import {ticketFieldsSchema} from './ticket';
+import {noteBodySchema} from './ticketEntry';
+
+const access = {permission: 'workTickets', module: 'tickets'} as const;
+
+export const ticketCommands = {
+  createTicket: {
+    ...access,
+    payloadSchema: ticketFieldsSchema.extend({id: idSchema}),
+  },
+  updateTicket: {
+    ...access,
+    payloadSchema: buildFieldUpdateSchema(ticketFieldsSchema),
+  },
+  changeTicketStatus: {
+    ...access,
+    payloadSchema: buildFieldUpdateSchema(z.object({statusId: idSchema})),
+  },
+  addTicketNote: {
+    ...access,
+    payloadSchema: z.object({
+      id: idSchema,
+      ticketId: idSchema,
+      body: noteBodySchema,
+    }),
+  },
+} satisfies Record<string, CommandDefinition>;

@@ -1,0 +1,48 @@
+import {defineQuery} from '../queries/queryDefinition';
+
+const newestFirst = [{field: 'createdAt', direction: 'desc'}] as const;
+
+export const ticketQueries = {
+  tickets: defineQuery({
+    collection: 'tickets',
+    equalityFields: [
+      'isClosed',
+      'statusId',
+      'priority',
+      'assigneeId',
+      'customerId',
+    ],
+    orderBy: newestFirst,
+  }),
+  ticketSearch: defineQuery({
+    collection: 'tickets',
+    equalityFields: [],
+    containsField: 'searchTokens',
+    orderBy: newestFirst,
+  }),
+  ticketsByCreation: defineQuery({
+    collection: 'tickets',
+    equalityFields: [],
+    hasRange: true,
+    orderBy: newestFirst,
+  }),
+  ticketsByUrgency: defineQuery({
+    collection: 'tickets',
+    equalityFields: ['isClosed', 'assigneeId'],
+    sumField: 'estimatedMinutes',
+    orderBy: [
+      {field: 'priorityRank', direction: 'desc'},
+      {field: 'createdAt', direction: 'asc'},
+    ],
+  }),
+  ticketsByNumber: defineQuery({
+    collection: 'tickets',
+    equalityFields: ['number'],
+    orderBy: [],
+  }),
+  entries: defineQuery({
+    collection: 'ticketEntries',
+    equalityFields: ['ticketId'],
+    orderBy: newestFirst,
+  }),
+};

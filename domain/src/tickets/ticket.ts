@@ -1,0 +1,48 @@
+import {z} from 'zod';
+import {
+  customerScopeSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  recordSchema,
+  textSchema,
+} from '../records/fields';
+
+export const DEFAULT_ESTIMATED_MINUTES = 60;
+
+/** In ascending order of urgency. */
+export const prioritySchema = z.enum(['low', 'normal', 'high', 'critical']);
+export type Priority = z.infer<typeof prioritySchema>;
+
+/** The fields that a user edits. */
+export const ticketFieldsSchema = z.object({
+  title: nameSchema,
+  description: textSchema,
+  customerId: idSchema.nullable(),
+  contactId: idSchema.nullable(),
+  priority: prioritySchema,
+  assigneeId: idSchema.nullable(),
+  estimatedMinutes: z.number().int().min(1).max(60_000),
+});
+export type TicketFields = z.infer<typeof ticketFieldsSchema>;
+
+export const ticketSchema = recordSchema.extend({
+  ...ticketFieldsSchema.shape,
+  ...customerScopeSchema.shape,
+  /** Null while the creating command waits on the phone. */
+  number: z.number().int().nullable(),
+  source: z.enum(['manual', 'mail', 'portal', 'call']),
+  /** The sender of the mail that created the ticket. */
+  requesterEmail: z.string().nullable(),
+  statusId: idSchema,
+  isClosed: z.boolean(),
+  closedAt: instantSchema.nullable(),
+  slaDueAt: instantSchema.nullable(),
+  customerName: z.string().nullable(),
+  contactName: z.string().nullable(),
+  assigneeName: z.string().nullable(),
+  /** The index of `priority`, for sorting. */
+  priorityRank: z.number().int(),
+  searchTokens: z.array(z.string()),
+});
+export type Ticket = z.infer<typeof ticketSchema>;

@@ -1,0 +1,118 @@
+rules_version = '2';
+
+// Clients read within their tenant, role and departments. They write only
+// documents that they own. Everything else, roles and plans included, is
+// written by Cloud Functions, which bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /tenants/{tenantId} {
+      function getUser() {
+        return get(/databases/$(database)/documents/tenants/$(tenantId)/users/$(request.auth.uid)).data;
+      }
+
+      // Claims go stale, so the user document decides whether they still count.
+      // A password-only session has no claims.
+      function isMember() {
+        return request.auth != null
+          && request.auth.token.get('tenantId', null) == tenantId
+          && getUser().active
+          && getUser().sessionVersion == request.auth.token.sessionVersion;
+      }
+
+      function hasRole(roles) {
+        return isMember() && request.auth.token.role in roles && getUser().role in roles;
+      }
+
+      function isStaff() {
+        return hasRole(['technician', 'dispatcher', 'manager', 'admin', 'reseller']);
+      }
+
+      function isAdmin() {
+        return hasRole(['admin', 'reseller']);
+      }
+
+      function isOwner(data) {
+        return isMember() && data.ownerId == request.auth.uid;
+      }
+
+      function isInVisibleDepartment() {
+        return getUser().visibleDepartmentIds == null
+          || resource.data.departmentId in getUser().visibleDepartmentIds;
+      }
+
+      // A record whose creating command is still queued does not exist yet.
+      function canGetScoped() {
+        return isStaff() && (resource == null || isInVisibleDepartment());
+      }
+
+      function canListScoped() {
+        return isStaff() && isInVisibleDepartment();
+      }
+
+      allow get: if isStaff();
+
+      match /users/{userId} {
+        allow get: if isStaff() || (isMember() && userId == request.auth.uid);
+        allow list: if isStaff();
+      }
+
+      match /departments/{departmentId} {
+        allow read: if isStaff();
+      }
+
+      match /workflowStatuses/{statusId} {
+        allow read: if isStaff();
+      }
+
+      match /customers/{customerId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /contacts/{contactId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /tickets/{ticketId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /ticketEntries/{entryId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /auditEntries/{entryId} {
+        allow read: if isAdmin();
+      }
+
+      match /commandReceipts/{receiptId} {
+        allow read: if isOwner(resource.data);
+      }
+
+      // Preferences are in every plan and stay writable while read-only.
+      match /preferences/{userId} {
+        function isValid(data) {
+          return data.keys().hasOnly(['id', 'tenantId', 'ownerId', 'createdAt', 'updatedAt', 'language', 'theme'])
+            && data.id == userId
+            && data.ownerId == userId
+            && data.tenantId == tenantId
+            && data.createdAt is timestamp
+            && data.updatedAt is timestamp
+            && data.language in ['system', 'de', 'en']
+            && data.theme in ['system', 'light', 'dark'];
+        }
+
+        allow get: if isMember() && userId == request.auth.uid;
+        allow list: if isOwner(resource.data);
+        allow create, update: if isOwner(request.resource.data) && isValid(request.resource.data);
+      }
+    }
+
+    match /{document=**} {
+      allow read, write: if false;
+    }
+  }
+}

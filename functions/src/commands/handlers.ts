@@ -1,0 +1,9 @@
+import type {CommandType} from '@servitakt/domain';
+import {customerHandlers} from '../customers/handlers';
+import {ticketHandlers} from '../tickets/handlers';
+import type {CommandHandler} from './CommandContext';
+
+export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
+  ...customerHandlers,
+  ...ticketHandlers,
+};

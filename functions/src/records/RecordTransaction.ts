@@ -1,0 +1,228 @@
+import {
+  collectionDefinitions,
+  encodeFields,
+  FailureError,
+  getChangedFields,
+  getCollectionPath,
+  getRecordPath,
+  type CollectionName,
+  type CounterName,
+  type Draft,
+  type RecordOf,
+  type RecordQuery,
+} from '@servitakt/domain';
+import DataLoader from 'dataloader';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
+import {
+  buildAuditEntry,
+  type Actor,
+  type RecordChange,
+} from './buildAuditEntry';
+import {buildFirestoreQuery, decodeRecord} from './firestoreQuery';
+import type {NumberAllocator} from './NumberAllocator';
+
+/** Audit entries are append-only, and counters change through `allocateNumber`. */
+type WritableCollection = Exclude<CollectionName, 'auditEntries' | 'counters'>;
+
+/** A receipt changes no business data; its command's effects are audited. */
+const UNAUDITED_COLLECTIONS: CollectionName[] = ['commandReceipts'];
+
+interface TransactionSetup {
+  firestore: Firestore;
+  transaction: Transaction;
+  numbers: NumberAllocator;
+  tenantId: string;
+  now: number;
+}
+
+/**
+ * The only writer of tenant records. It buffers writes until `flush`, so reads
+ * may follow writes: `find` and `get` see the buffered writes, lists do not.
+ */
+export class RecordTransaction {
+  /** Recorded in the audit entries. Null for a job or a webhook. */
+  actor: Actor | null = null;
+  readonly tenantId: string;
+  readonly now: number;
+
+  private readonly changes = new Map<string, RecordChange>();
+  /** Combines the reads of one tick into one round trip, and caches them. */
+  private readonly loader: DataLoader<string, DocumentSnapshot>;
+
+  constructor(private readonly setup: TransactionSetup) {
+    const {firestore, transaction, tenantId, now} = setup;
+    this.tenantId = tenantId;
+    this.now = now;
+    this.loader = new DataLoader(paths =>
+      transaction.getAll(...paths.map(path => firestore.doc(path))),
+    );
+  }
+
+  async find<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<RecordOf<Name> | null> {
+    const path = this.getPath(collection, id);
+    const change = this.changes.get(path);
+    if (change) return change.after as RecordOf<Name> | null;
+    const snapshot = await this.loader.load(path);
+    return snapshot.exists ? decodeRecord<Name>(snapshot) : null;
+  }
+
+  async get<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<RecordOf<Name>> {
+    const record = await this.find(collection, id);
+    if (!record) throw new FailureError({kind: 'notFound'});
+    return record;
+  }
+
+  /** Returns at most `query.pageSize` records. */
+  listPage<Name extends CollectionName>(
+    query: RecordQuery<Name>,
+  ): Promise<RecordOf<Name>[]> {
+    return this.runQuery<Name>(
+      this.translateQuery(query).limit(query.pageSize),
+    );
+  }
+
+  /** Returns every match. Only for sets that do not grow with the tenant. */
+  listAll<Name extends CollectionName>(
+    query: RecordQuery<Name>,
+  ): Promise<RecordOf<Name>[]> {
+    return this.runQuery<Name>(this.translateQuery(query));
+  }
+
+  generateId(): string {
+    return this.setup.firestore
+      .collection(getCollectionPath(this.tenantId, 'auditEntries'))
+      .doc().id;
+  }
+
+  allocateNumber(counter: CounterName): Promise<number> {
+    return this.setup.numbers.allocateNumber(counter);
+  }
+
+  /** The commit fails with ALREADY_EXISTS if `draft.id` is in use. */
+  create<Name extends WritableCollection>(
+    collection: Name,
+    draft: Draft<RecordOf<Name>>,
+  ): RecordOf<Name> {
+    if (this.changes.has(this.getPath(collection, draft.id))) {
+      throw new FailureError({kind: 'alreadyExists'});
+    }
+    const after = parseRecord(collection, this.addMetadata(draft));
+    this.bufferChange({collection, id: draft.id, before: null, after});
+    return after;
+  }
+
+  /** `record` must have been read in this transaction. Unchanged values write nothing. */
+  update<Name extends WritableCollection>(
+    collection: Name,
+    record: RecordOf<Name>,
+    values: Partial<RecordOf<Name>>,
+  ): RecordOf<Name> {
+    const current =
+      this.changes.get(this.getPath(collection, record.id))?.after ?? record;
+    const changedFields = getChangedFields(current, values);
+    if (Object.keys(changedFields).length === 0)
+      return current as RecordOf<Name>;
+    const after = parseRecord(collection, {
+      ...current,
+      ...changedFields,
+      updatedAt: this.now,
+    });
+    this.bufferChange({collection, id: record.id, before: record, after});
+    return after;
+  }
+
+  delete<Name extends WritableCollection>(
+    collection: Name,
+    record: RecordOf<Name>,
+  ): void {
+    this.bufferChange({collection, id: record.id, before: record, after: null});
+  }
+
+  /** Hands the buffered writes to Firestore, with one audit entry per changed record. */
+  flush(cause: string): void {
+    for (const change of this.changes.values()) {
+      if (!change.before && !change.after) continue;
+      this.writeChange(change);
+      if (UNAUDITED_COLLECTIONS.includes(change.collection)) continue;
+      const id = this.generateId();
+      const entry = buildAuditEntry(change, {
+        id,
+        actor: this.actor,
+        cause,
+        at: this.now,
+      });
+      this.writeChange({
+        collection: 'auditEntries',
+        id,
+        before: null,
+        after: this.addMetadata(entry),
+      });
+    }
+  }
+
+  private writeChange({collection, id, before, after}: RecordChange): void {
+    const {firestore, transaction} = this.setup;
+    const reference = firestore.doc(this.getPath(collection, id));
+    if (!after) {
+      transaction.delete(reference);
+    } else if (before) {
+      transaction.update(
+        reference,
+        encodeFields({...getChangedFields(before, after), updatedAt: this.now}),
+      );
+    } else {
+      transaction.create(reference, encodeFields(after));
+    }
+  }
+
+  /** Keeps the first `before`, so that several changes to one record form one write. */
+  private bufferChange(change: RecordChange): void {
+    const path = this.getPath(change.collection, change.id);
+    const {before} = this.changes.get(path) ?? change;
+    this.changes.set(path, {...change, before});
+  }
+
+  private addMetadata(draft: object): object {
+    return {
+      ...draft,
+      tenantId: this.tenantId,
+      createdAt: this.now,
+      updatedAt: this.now,
+    };
+  }
+
+  private getPath(collection: CollectionName, id: string): string {
+    return getRecordPath(this.tenantId, collection, id);
+  }
+
+  private translateQuery(query: RecordQuery): Query {
+    return buildFirestoreQuery(this.setup.firestore, this.tenantId, query);
+  }
+
+  private async runQuery<Name extends CollectionName>(
+    query: Query,
+  ): Promise<RecordOf<Name>[]> {
+    const {docs} = await this.setup.transaction.get(query);
+    return docs.map(snapshot => decodeRecord<Name>(snapshot));
+  }
+}
+
+function parseRecord<Name extends CollectionName>(
+  collection: Name,
+  record: object,
+): RecordOf<Name> {
+  return collectionDefinitions[collection].schema.parse(
+    record,
+  ) as RecordOf<Name>;
+}

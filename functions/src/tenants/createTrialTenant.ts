@@ -1,0 +1,61 @@
+import {
+  buildDefaultWorkflow,
+  DAY_MS,
+  getMailDomain,
+  SCHEMA_VERSION,
+  TRIAL_DAYS,
+  type Language,
+  type Registration,
+  type User,
+} from '@servitakt/domain';
+import type {Dependencies} from '../dependencies';
+import {addTenantUser} from '../organisation/addTenantUser';
+import {runAuditedTransaction} from '../records/runAuditedTransaction';
+
+interface TrialApplicant {
+  userId: string;
+  /** An address that a code has proven. */
+  email: string;
+  language: Language;
+  /** Null if the account signs in without the registration form; the names then come from `email`. */
+  registration: Registration | null;
+}
+
+/** Creates a trial tenant with the default workflow and returns its first admin. */
+export function createTrialTenant(
+  dependencies: Pick<Dependencies, 'firestore' | 'getNow'>,
+  {userId, email, language, registration}: TrialApplicant,
+): Promise<User> {
+  const tenantId = dependencies.firestore.collection('tenants').doc().id;
+  const userName =
+    registration?.userName ?? email.slice(0, email.lastIndexOf('@'));
+
+  return runAuditedTransaction(
+    dependencies,
+    {tenantId, cause: 'createTrialTenant'},
+    records => {
+      records.actor = {id: userId, name: userName};
+      records.create('tenants', {
+        id: tenantId,
+        schemaVersion: SCHEMA_VERSION,
+        name: registration?.companyName ?? getMailDomain(email),
+        state: registration?.state ?? null,
+        language,
+        parentTenantId: null,
+        plan: 'trial',
+        trialEndsAt: records.now + TRIAL_DAYS * DAY_MS,
+        isReadOnly: false,
+        billingMode: 'direct',
+      });
+      for (const status of buildDefaultWorkflow(language)) {
+        records.create('workflowStatuses', status);
+      }
+      return addTenantUser(records, {
+        id: userId,
+        name: userName,
+        email,
+        role: 'admin',
+      });
+    },
+  );
+}

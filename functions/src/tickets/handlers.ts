@@ -1,0 +1,111 @@
+import {
+  assertTransitionAllowed,
+  buildNoteEntry,
+  buildQuery,
+  buildTicket,
+  deriveStatusFields,
+  deriveTicketFields,
+  getInitialStatus,
+  listEditEvents,
+  ticketQueries,
+  workflowQueries,
+  type Ticket,
+} from '@servitakt/domain';
+import type {CommandHandler} from '../commands/CommandContext';
+import type {RecordTransaction} from '../records/RecordTransaction';
+import {readReferences} from './readReferences';
+import {recordHistory} from './recordHistory';
+
+const createTicket: CommandHandler<'createTicket'> = async (
+  context,
+  payload,
+) => {
+  const {records} = context;
+  const [references, statuses, number] = await Promise.all([
+    readReferences(context, payload, null),
+    records.listAll(buildQuery(workflowQueries.statuses)),
+    records.allocateNumber('tickets'),
+  ]);
+  const ticket = records.create(
+    'tickets',
+    buildTicket(
+      {...payload, number, source: 'manual', requesterEmail: null},
+      references,
+      getInitialStatus(statuses),
+    ),
+  );
+  recordHistory(records, ticket, [{type: 'created'}]);
+};
+
+async function rescopeEntries(
+  records: RecordTransaction,
+  {id, customerId, departmentId}: Ticket,
+): Promise<void> {
+  const entries = await records.listAll(
+    buildQuery(ticketQueries.entries, {equals: {ticketId: id}}),
+  );
+  for (const entry of entries) {
+    records.update('ticketEntries', entry, {customerId, departmentId});
+  }
+}
+
+const updateTicket: CommandHandler<'updateTicket'> = async (
+  context,
+  update,
+) => {
+  const {records} = context;
+  const before = await context.getVisible('tickets', update.id);
+  const fields = {...before, ...context.mergeUpdate(before, update)};
+  // A contact belongs to its customer, so it follows the side whose customer was kept.
+  if (context.conflicts.some(({field}) => field === 'customerId')) {
+    fields.contactId = before.contactId;
+  } else if (fields.customerId !== before.customerId) {
+    fields.contactId = update.changes.contactId ?? null;
+  }
+  const references = await readReferences(context, fields, before);
+  const after = records.update(
+    'tickets',
+    before,
+    deriveTicketFields(fields, references),
+  );
+  if (after.customerId !== before.customerId)
+    await rescopeEntries(records, after);
+  recordHistory(records, after, listEditEvents(before, after));
+};
+
+const changeTicketStatus: CommandHandler<'changeTicketStatus'> = async (
+  context,
+  update,
+) => {
+  const {records} = context;
+  const ticket = await context.getVisible('tickets', update.id);
+  const {statusId} = context.mergeUpdate(ticket, update);
+  if (!statusId) return;
+  const [from, to] = await Promise.all([
+    records.get('workflowStatuses', ticket.statusId),
+    records.get('workflowStatuses', statusId),
+  ]);
+  assertTransitionAllowed(from, to);
+  records.update('tickets', ticket, deriveStatusFields(to, records.now));
+  recordHistory(records, ticket, [
+    {type: 'statusChanged', statusName: to.name},
+  ]);
+};
+
+const addTicketNote: CommandHandler<'addTicketNote'> = async (
+  context,
+  {id, ticketId, body},
+) => {
+  const ticket = await context.getVisible('tickets', ticketId);
+  context.records.create(
+    'ticketEntries',
+    buildNoteEntry({id, ticket, author: context.caller}, body),
+  );
+};
+
+export const ticketHandlers = {
+  createTicket,
+  updateTicket,
+  changeTicketStatus,
+  addTicketNote,
+};

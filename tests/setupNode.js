@@ -1,0 +1,3 @@
+const {deleteApp, getApps} = require('firebase-admin/app');
+
+afterAll(() => Promise.all(getApps().map(deleteApp)));

@@ -1,0 +1,20 @@
+import type {Rows} from '../row';
+import {auditRows} from './audit';
+import {authRows} from './auth';
+import {commandRows} from './commands';
+import {customerRows} from './customers';
+import {organisationRows} from './organisation';
+import {tenantRows} from './tenants';
+import {ticketRows} from './tickets';
+import {workflowRows} from './workflow';
+
+export const rowsByCollection: Rows = {
+  ...auditRows,
+  ...authRows,
+  ...commandRows,
+  ...customerRows,
+  ...organisationRows,
+  ...tenantRows,
+  ...ticketRows,
+  ...workflowRows,
+};

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {
   allowBlank,
+  DOMAIN_PATTERN,
   idSchema,
   nameSchema,
   NO_DEPARTMENT,
@@ -14,14 +15,16 @@ import {buildSearchTokens, foldText} from '../search/searchTokens';
 /** Customer numbers start at 10001, inside the DATEV debtor range. */
 export const CUSTOMER_NUMBER_OFFSET = 10_000;
 
-/** Accepts `example.com`, `@example.com` and `name@example.com`. */
+/** Accepts `example.com`, `@example.com`, `name@example.com` and `https://www.example.com/path`. */
 export const mailDomainSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .transform(getMailDomain)
-  .pipe(z.string().regex(z.regexes.domain));
+  .transform(input =>
+    getMailDomain(input.replace(/^(https?:\/\/)?(www\.)?|\/.*$/g, '')),
+  )
+  .pipe(z.string().regex(DOMAIN_PATTERN));
 
 export const customerFieldsSchema = z.object({
   type: z.enum(['customer', 'supplier']),

@@ -16,18 +16,25 @@ export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 export const textSchema = z.string().trim().max(MAX_TEXT_LENGTH);
 
+// Unlike zod's patterns, these accept the umlauts that a `.de` domain may contain.
+export const DOMAIN_PATTERN = /^([\p{L}\d][\p{L}\d-]*\.)+\p{L}[\p{L}\d-]+$/u;
+const EMAIL_PATTERN =
+  /^[\w'+-]+(\.[\w'+-]+)*@([\p{L}\d][\p{L}\d-]*\.)+\p{L}[\p{L}\d-]+$/u;
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .pipe(z.email());
+  .pipe(z.email({pattern: EMAIL_PATTERN}));
 
+/** Removes the invisible direction marks that surround a number copied from the phone book. */
 export const phoneSchema = z
   .string()
+  .overwrite(phone => phone.replace(/\p{Cf}/gu, ''))
   .trim()
   .max(40)
-  .regex(/^\+?[\s()./–-]*(\d[\s()./–-]*){3,}$/);
+  .regex(/^(\(?\+)?[\s()./\p{Pd}]*(\d[\s()./\p{Pd}]*){3,}$/u);
 
 export const languageSchema = z.enum(['de', 'en']);
 export type Language = z.infer<typeof languageSchema>;

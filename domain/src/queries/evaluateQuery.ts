@@ -37,16 +37,24 @@ export function getTotalOrder(orderBy: readonly Ordering[]): Ordering[] {
   ];
 }
 
+/** Firestore sorts null before every other value. */
+function isSortedBefore(
+  left: Comparable | null,
+  right: Comparable | null,
+): boolean {
+  return left === null || (right !== null && left < right);
+}
+
 export function compareRecords(
   orderBy: readonly Ordering[],
   left: object,
   right: object,
 ): number {
   for (const {field, direction} of getTotalOrder(orderBy)) {
-    const leftValue = getFieldValue(left, field) as Comparable;
-    const rightValue = getFieldValue(right, field) as Comparable;
+    const leftValue = getFieldValue(left, field) as Comparable | null;
+    const rightValue = getFieldValue(right, field) as Comparable | null;
     if (leftValue !== rightValue) {
-      const sign = leftValue < rightValue ? -1 : 1;
+      const sign = isSortedBefore(leftValue, rightValue) ? -1 : 1;
       return direction === 'asc' ? sign : -sign;
     }
   }

@@ -128,8 +128,9 @@ export class RecordTransaction {
     record: RecordOf<Name>,
     values: Partial<RecordOf<Name>>,
   ): RecordOf<Name> {
-    const current =
-      this.changes.get(this.getPath(collection, record.id))?.after ?? record;
+    const change = this.changes.get(this.getPath(collection, record.id));
+    const current = change ? change.after : record;
+    if (!current) throw new FailureError({kind: 'notFound'});
     const changedFields = getChangedFields(current, values);
     if (Object.keys(changedFields).length === 0)
       return current as RecordOf<Name>;

@@ -13,6 +13,7 @@ import {
 } from '@servitakt/domain';
 import type {CommandHandler} from '../commands/CommandContext';
 import type {RecordTransaction} from '../records/RecordTransaction';
+import {mergeTicketUpdate} from './mergeTicketUpdate';
 import {readReferences} from './readReferences';
 import {recordHistory} from './recordHistory';
 
@@ -55,13 +56,7 @@ const updateTicket: CommandHandler<'updateTicket'> = async (
 ) => {
   const {records} = context;
   const before = await context.getVisible('tickets', update.id);
-  const fields = {...before, ...context.mergeUpdate(before, update)};
-  // A contact belongs to its customer, so it follows the side whose customer was kept.
-  if (context.conflicts.some(({field}) => field === 'customerId')) {
-    fields.contactId = before.contactId;
-  } else if (fields.customerId !== before.customerId) {
-    fields.contactId = update.changes.contactId ?? null;
-  }
+  const fields = await mergeTicketUpdate(context, before, update);
   const references = await readReferences(context, fields, before);
   const after = records.update(
     'tickets',

@@ -84,6 +84,14 @@ service cloud.firestore {
         allow list: if canListScoped();
       }
 
+      match /mailboxes/{mailboxId} {
+        allow read: if isAdmin();
+      }
+
+      match /mailboxStates/{mailboxId} {
+        allow read: if isAdmin();
+      }
+
       match /auditEntries/{entryId} {
         allow read: if isAdmin();
       }

@@ -1,6 +1,7 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {startConsoleServer} from '../console/server';
+import {startImapServer} from '../mail/imapServer';
 import {startSmtpServer} from '../mail/smtpServer';
 import {startEmulators, type ServiceAddresses} from './emulators';
 import {LOOPBACK_HOST, type Profile} from './ports';
@@ -26,6 +27,7 @@ export async function startBackend(
 
   const addresses = {bindHost, ports, runtimeDirectory};
   const capturedMails = await startSmtpServer(ports.smtp);
+  await startImapServer(ports.imap);
   await startConsoleServer({ports, capturedMails});
   await startEmulators(addresses);
   return addresses;

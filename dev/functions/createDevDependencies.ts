@@ -1,5 +1,6 @@
 import type {Dependencies} from '@servitakt/functions/src/dependencies';
 import {createMailSender} from '@servitakt/functions/src/integrations/smtp/mailSender';
+import {publicHostPolicy} from '@servitakt/functions/src/mail/hostGuard';
 import {getApps, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -18,6 +19,14 @@ export function createDevDependencies(): Dependencies {
       url: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
       from: 'Servitakt <noreply@servitakt.example>',
     }),
-    secrets: {codeHashKey: 'development-code-hash-key'},
+    hostPolicy: {
+      ...publicHostPolicy,
+      allowedRanges: ['loopback'],
+      requiresStartTls: false,
+    },
+    secrets: {
+      codeHashKey: 'development-code-hash-key',
+      credentialKey: 'development-credential-key',
+    },
   };
 }

@@ -1,7 +1,7 @@
 import {createFunctions} from '@servitakt/functions/src/createFunctions';
 import {createDevDependencies} from './createDevDependencies';
 
-export const {executeCommands, requestSignInCode, verifySignInCode} =
+export const {executeCommands, requestSignInCode, verifySignInCode, jobs} =
   createFunctions({
     secrets: [],
     createDependencies: createDevDependencies,

@@ -10,11 +10,13 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
 import type {z} from 'zod';
 import {getPasswordSession, getVerifiedSession} from './auth/session';
 import {requestSignInCode, verifySignInCode} from './auth/signIn';
 import {executeCommands} from './commands/executeCommands';
 import type {Dependencies} from './dependencies';
+import {scheduledJobs} from './jobs/scheduledJobs';
 
 const REGION = 'europe-west3';
 
@@ -27,10 +29,15 @@ interface FunctionsSetup {
 type CallableName =
   'executeCommands' | 'requestSignInCode' | 'verifySignInCode';
 
+type Functions = Record<CallableName, CallableFunction<unknown, unknown>> & {
+  /** A function group: each member deploys as `jobs-<name>`. */
+  jobs: Record<string, ScheduleFunction>;
+};
+
 export function createFunctions({
   secrets,
   createDependencies,
-}: FunctionsSetup): Record<CallableName, CallableFunction<unknown, unknown>> {
+}: FunctionsSetup): Functions {
   const options = {region: REGION, secrets};
   let cachedDependencies: Dependencies | undefined;
   const getDependencies = (): Dependencies =>
@@ -70,6 +77,15 @@ export function createFunctions({
       getPasswordSession,
       codeVerificationSchema,
       verifySignInCode,
+    ),
+    jobs: Object.fromEntries(
+      Object.entries(scheduledJobs).map(([name, job]) => [
+        name,
+        onSchedule(
+          {...options, timeZone: 'Europe/Berlin', ...job.options},
+          () => job.run(getDependencies()),
+        ),
+      ]),
     ),
   };
 }

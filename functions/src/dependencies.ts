@@ -1,6 +1,7 @@
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {MailSender} from './integrations/smtp/mailSender';
+import type {HostPolicy} from './mail/hostGuard';
 
 /** Everything that the server takes from outside. Each entry point builds one. */
 export interface Dependencies {
@@ -9,8 +10,12 @@ export interface Dependencies {
   getNow: () => number;
   /** Sends the product's own mail, such as sign-in codes. */
   sendMail: MailSender;
+  /** Which of the mail servers that tenants name may be contacted. */
+  hostPolicy: HostPolicy;
   secrets: {
     /** HMAC key of the stored sign-in codes. */
     codeHashKey: string;
+    /** Encrypts stored mailbox credentials. */
+    credentialKey: string;
   };
 }

@@ -4,16 +4,18 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {defineSecret, defineString} from 'firebase-functions/params';
 import {createFunctions} from './createFunctions';
 import {createMailSender} from './integrations/smtp/mailSender';
+import {publicHostPolicy} from './mail/hostGuard';
 
 const mailFrom = defineString('MAIL_FROM');
 const smtpUrl = defineSecret('SMTP_URL');
 const codeHashKey = defineSecret('CODE_HASH_KEY');
+const credentialKey = defineSecret('CREDENTIAL_KEY');
 
 initializeApp();
 
-export const {executeCommands, requestSignInCode, verifySignInCode} =
+export const {executeCommands, requestSignInCode, verifySignInCode, jobs} =
   createFunctions({
-    secrets: [smtpUrl, codeHashKey],
+    secrets: [smtpUrl, codeHashKey, credentialKey],
     createDependencies: () => ({
       firestore: getFirestore(),
       auth: getAuth(),
@@ -22,6 +24,10 @@ export const {executeCommands, requestSignInCode, verifySignInCode} =
         url: smtpUrl.value(),
         from: mailFrom.value(),
       }),
-      secrets: {codeHashKey: codeHashKey.value()},
+      hostPolicy: publicHostPolicy,
+      secrets: {
+        codeHashKey: codeHashKey.value(),
+        credentialKey: credentialKey.value(),
+      },
     }),
   });

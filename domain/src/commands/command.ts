@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {customerCommands} from '../customers/commands';
+import {mailCommands} from '../mail/commands';
 import {idSchema, instantSchema} from '../records/fields';
 import {ticketCommands} from '../tickets/commands';
 import type {CommandDefinition} from './commandDefinition';
@@ -9,6 +10,7 @@ export const MAX_COMMAND_AGE_DAYS = 90;
 
 const commands = {
   ...customerCommands,
+  ...mailCommands,
   ...ticketCommands,
 };
 

@@ -2,7 +2,10 @@ import type {PaidPlan} from '../access/plans';
 
 /** A business rule that a command can violate. The app has one message for each. */
 export type Rule =
-  'assigneeUnavailable' | 'contactOfOtherCustomer' | 'mailDomainInUse';
+  | 'assigneeUnavailable'
+  | 'contactOfOtherCustomer'
+  | 'mailboxAddressInUse'
+  | 'mailDomainInUse';
 
 /** Why a command was rejected. Repeating the command unchanged gives the same result. */
 export type Failure =

@@ -1,4 +1,5 @@
 import {customerQueries} from '../customers/queries';
+import {mailQueries} from '../mail/queries';
 import {organisationQueries} from '../organisation/queries';
 import {ticketQueries} from '../tickets/queries';
 import {workflowQueries} from '../workflow/queries';
@@ -7,6 +8,7 @@ import type {QueryDefinition} from './queryDefinition';
 /** Every query of the app and the server. Run `npm run indexes` after changing one. */
 export const queryCatalog: QueryDefinition[] = [
   customerQueries,
+  mailQueries,
   organisationQueries,
   ticketQueries,
   workflowQueries,

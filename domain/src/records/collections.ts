@@ -2,6 +2,7 @@ import type {z} from 'zod';
 import {auditCollections} from '../audit/auditEntry';
 import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
+import {mailCollections} from '../mail/collections';
 import {organisationCollections} from '../organisation/collections';
 import {tenantCollections} from '../tenants/collections';
 import {ticketCollections} from '../tickets/collections';
@@ -12,6 +13,7 @@ const collections = {
   ...auditCollections,
   ...commandCollections,
   ...customerCollections,
+  ...mailCollections,
   ...organisationCollections,
   ...tenantCollections,
   ...ticketCollections,

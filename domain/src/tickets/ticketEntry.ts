@@ -30,11 +30,19 @@ const mailEntrySchema = entrySchema.extend({
   from: z.string(),
   subject: z.string(),
   body: z.string(),
+  /** The earlier mails that a reply quotes below its own text. Empty if there are none. */
+  quotedBody: z.string(),
   receivedAt: instantSchema,
   messageId: z.string(),
   attachmentNames: z.array(z.string()),
   /** The sender is neither a participant, nor of the ticket's customer, nor staff. */
   unverifiedSender: z.boolean(),
+  mailboxId: idSchema,
+  to: z.array(z.string()),
+  cc: z.array(z.string()),
+  replyTo: z.string().nullable(),
+  /** An auto-reply, bounce, alert or bulk mail, according to its headers. */
+  isAutomatic: z.boolean(),
 });
 export type MailEntry = z.infer<typeof mailEntrySchema>;
 

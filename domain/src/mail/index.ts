@@ -1,0 +1,5 @@
+export * from './knownMail';
+export * from './mailbox';
+export * from './queries';
+export * from './quotedHistory';
+export * from './routing';

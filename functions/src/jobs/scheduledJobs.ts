@@ -1,0 +1,20 @@
+import type {ScheduleOptions} from 'firebase-functions/scheduler';
+import type {Dependencies} from '../dependencies';
+import {pollMailboxes} from '../mail/pollMailboxes';
+
+interface ScheduledJob {
+  /** `schedule` is in Europe/Berlin. */
+  options: ScheduleOptions;
+  /** Runs can overlap or repeat, so it must be idempotent. */
+  run: (dependencies: Dependencies) => Promise<void>;
+}
+
+/** Each entry deploys as one scheduled function, and `npm run dev` runs it on a timer. */
+export const scheduledJobs = {
+  pollMailboxes: {
+    options: {schedule: 'every 1 minutes', timeoutSeconds: 120, memory: '2GiB'},
+    run: pollMailboxes,
+  },
+} satisfies Record<string, ScheduledJob>;
+
+export type JobName = keyof typeof scheduledJobs;

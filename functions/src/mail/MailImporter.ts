@@ -1,0 +1,193 @@
+import {
+  buildEntryFields,
+  buildHistoryEntry,
+  buildTicket,
+  DEFAULT_ESTIMATED_MINUTES,
+  deriveStatusFields,
+  getInitialStatus,
+  getReopenedStatus,
+  splitQuotedHistory,
+  type Language,
+  type MailEntry,
+  type Ticket,
+  type WorkflowStatus,
+} from '@servitakt/domain';
+import type {RecordTransaction} from '../records/RecordTransaction';
+import type {IncomingMail} from './incomingMail';
+import {buildTicketTitle, prependProblemNotice} from './mailTexts';
+import {SenderDirectory} from './SenderDirectory';
+import {ThreadIndex} from './ThreadIndex';
+
+export type ImportResult =
+  | {outcome: 'created' | 'attached'; ticketId: string; entryId: string}
+  | {outcome: 'duplicate' | 'ignored'};
+
+type SenderKind = 'customer' | 'staff' | 'unverified';
+
+interface ImportContext {
+  mailboxId: string;
+  /** The addresses of all the tenant's mailboxes. */
+  ownAddresses: string[];
+  language: Language;
+  statuses: WorkflowStatus[];
+}
+
+/** Turns mails into tickets and thread entries within one transaction attempt. */
+export class MailImporter {
+  private readonly senders: SenderDirectory;
+  private readonly threads: ThreadIndex;
+  private readonly idPrefix: string;
+  private idCount = 0;
+
+  constructor(
+    private readonly records: RecordTransaction,
+    private readonly context: ImportContext,
+  ) {
+    this.senders = new SenderDirectory(records);
+    this.threads = new ThreadIndex(records);
+    this.idPrefix = records.generateId();
+  }
+
+  /** Fills the caches with parallel reads, so that `importMail` rarely waits for Firestore. */
+  async prefetchRecords(mails: IncomingMail[]): Promise<void> {
+    await Promise.all(
+      mails.flatMap(mail => [
+        this.threads.findKnownMail(mail.messageId),
+        this.threads.findTicket(mail),
+        this.senders.findSender(mail.from),
+      ]),
+    );
+  }
+
+  async importMail(mail: IncomingMail): Promise<ImportResult> {
+    if (this.context.ownAddresses.includes(mail.from))
+      return {outcome: 'ignored'};
+    if (await this.threads.findKnownMail(mail.messageId))
+      return {outcome: 'duplicate'};
+    const ticket = await this.threads.findTicket(mail);
+    if (ticket) return this.attachMail(ticket, mail);
+    return mail.isReport ? {outcome: 'ignored'} : this.createTicket(mail);
+  }
+
+  private async createTicket(mail: IncomingMail): Promise<ImportResult> {
+    const {language, statuses} = this.context;
+    const sender = await this.senders.findSender(mail.from);
+    const number = await this.records.allocateNumber('tickets');
+    const ticket = this.records.create(
+      'tickets',
+      buildTicket(
+        {
+          id: this.generateOrderedId(),
+          number,
+          source: 'mail',
+          requesterEmail: mail.from || null,
+          title: buildTicketTitle(mail, language),
+          description: '',
+          priority: 'normal',
+          estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,
+        },
+        {...sender, assignee: null},
+        getInitialStatus(statuses),
+      ),
+    );
+    this.threads.addTicket(number, ticket.id);
+    // What a first mail quotes or forwards is the request itself, so it stays in the body.
+    const entryId = this.storeMail(ticket, mail, {
+      body: mail.text,
+      quotedBody: '',
+      unverifiedSender: false,
+    });
+    return {outcome: 'created', ticketId: ticket.id, entryId};
+  }
+
+  private async attachMail(
+    ticket: Ticket,
+    mail: IncomingMail,
+  ): Promise<ImportResult> {
+    const senderKind = await this.classifySender(ticket, mail.from);
+    const entryId = this.storeMail(ticket, mail, {
+      ...splitQuotedHistory(mail.text),
+      unverifiedSender: senderKind === 'unverified',
+    });
+    if (ticket.isClosed && senderKind === 'customer' && !mail.isAutomatic) {
+      this.reopenTicket(ticket);
+    }
+    return {outcome: 'attached', ticketId: ticket.id, entryId};
+  }
+
+  private async classifySender(
+    ticket: Ticket,
+    address: string,
+  ): Promise<SenderKind> {
+    if (
+      address === ticket.requesterEmail ||
+      (await this.senders.belongsToCustomer(address, ticket.customerId))
+    ) {
+      return 'customer';
+    }
+    if (await this.senders.isStaff(address)) return 'staff';
+    return (await this.threads.isParticipant(ticket.id, address))
+      ? 'customer'
+      : 'unverified';
+  }
+
+  private reopenTicket(ticket: Ticket): void {
+    const status = getReopenedStatus(this.context.statuses, ticket.statusId);
+    this.records.update(
+      'tickets',
+      ticket,
+      deriveStatusFields(status, this.records.now),
+    );
+    this.records.create(
+      'ticketEntries',
+      buildHistoryEntry({id: this.generateOrderedId(), ticket, author: null}, [
+        {type: 'statusChanged', statusName: status.name},
+      ]),
+    );
+  }
+
+  /** Returns the id of the new entry. */
+  private storeMail(
+    ticket: Ticket,
+    mail: IncomingMail,
+    {
+      body,
+      quotedBody,
+      unverifiedSender,
+    }: Pick<MailEntry, 'body' | 'quotedBody' | 'unverifiedSender'>,
+  ): string {
+    const {mailboxId, ownAddresses, language} = this.context;
+    const {messageId, from, to, cc, replyTo} = mail;
+    const participants = [
+      ...new Set([from, replyTo ?? from, ...to, ...cc]),
+    ].filter(address => address && !ownAddresses.includes(address));
+    this.threads.addMail(
+      messageId,
+      ticket.id,
+      unverifiedSender ? [] : participants,
+    );
+    return this.records.create('ticketEntries', {
+      ...buildEntryFields({id: this.generateOrderedId(), ticket, author: null}),
+      kind: 'mail',
+      authorName: mail.fromName,
+      mailboxId,
+      messageId,
+      from,
+      to,
+      cc,
+      replyTo,
+      subject: mail.subject,
+      body: prependProblemNotice(body, mail, language),
+      quotedBody,
+      attachmentNames: mail.attachmentNames,
+      receivedAt: mail.receivedAt,
+      isAutomatic: mail.isAutomatic,
+      unverifiedSender,
+    }).id;
+  }
+
+  /** The records of one transaction share `createdAt`, and Firestore breaks that tie by id. */
+  private generateOrderedId(): string {
+    return `${this.idPrefix}-${String(this.idCount++).padStart(4, '0')}`;
+  }
+}

@@ -1,0 +1,100 @@
+import {
+  buildQuery,
+  customerQueries,
+  getMailDomain,
+  hasPermission,
+  mailQueries,
+  type Contact,
+  type Customer,
+  type TicketReferences,
+} from '@servitakt/domain';
+import DataLoader from 'dataloader';
+import type {RecordTransaction} from '../records/RecordTransaction';
+
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_IN_VALUE_COUNT = 30;
+
+/** Looks up what a tenant knows about mail addresses, once per address and transaction. */
+export class SenderDirectory {
+  private readonly contactsByAddress = new DataLoader<string, Contact[]>(
+    async addresses => {
+      const contacts = await this.records.listAll({
+        ...buildQuery(customerQueries.contacts),
+        filters: [{field: 'email', operator: 'in', value: addresses}],
+      });
+      return addresses.map(address =>
+        contacts.filter(({email}) => email === address),
+      );
+    },
+    {maxBatchSize: MAX_IN_VALUE_COUNT},
+  );
+
+  private readonly customerByDomain = new DataLoader<string, Customer | null>(
+    domains =>
+      Promise.all(domains.map(domain => this.readDomainCustomer(domain))),
+  );
+
+  private readonly isStaffByAddress = new DataLoader<string, boolean>(
+    addresses =>
+      Promise.all(addresses.map(address => this.readIsStaff(address))),
+  );
+
+  constructor(private readonly records: RecordTransaction) {}
+
+  /** A contact outranks the mail domain. Among several contacts, the domain's customer decides. */
+  async findSender(
+    address: string,
+  ): Promise<Pick<TicketReferences, 'customer' | 'contact'>> {
+    const [contacts, domainCustomer] = await this.loadMatches(address);
+    const contact =
+      contacts.find(({customerId}) => customerId === domainCustomer?.id) ??
+      contacts[0];
+    if (!contact) return {customer: domainCustomer, contact: null};
+    const {customerId, customerName, departmentId} = contact;
+    return {
+      customer: {id: customerId, name: customerName, departmentId},
+      contact,
+    };
+  }
+
+  async belongsToCustomer(
+    address: string,
+    customerId: string | null,
+  ): Promise<boolean> {
+    const [contacts, domainCustomer] = await this.loadMatches(address);
+    return (
+      domainCustomer?.id === customerId ||
+      contacts.some(contact => contact.customerId === customerId)
+    );
+  }
+
+  isStaff(address: string): Promise<boolean> {
+    return this.isStaffByAddress.load(address);
+  }
+
+  private loadMatches(address: string): Promise<[Contact[], Customer | null]> {
+    return Promise.all([
+      this.contactsByAddress.load(address),
+      this.customerByDomain.load(getMailDomain(address)),
+    ]);
+  }
+
+  private async readDomainCustomer(domain: string): Promise<Customer | null> {
+    const [customer] = await this.records.listPage(
+      buildQuery(customerQueries.customersByMailDomain, {
+        contains: domain,
+        pageSize: 1,
+      }),
+    );
+    return customer ?? null;
+  }
+
+  private async readIsStaff(email: string): Promise<boolean> {
+    const users = await this.records.listAll(
+      buildQuery(mailQueries.usersByEmail, {equals: {email}}),
+    );
+    return users.some(
+      ({active, role}) => active && hasPermission(role, 'workTickets'),
+    );
+  }
+}

@@ -4,23 +4,19 @@ import {
   workflowQueries,
   type Mailbox,
 } from '@servitakt/domain';
+import {GrpcStatus} from 'firebase-admin/firestore';
 import type {Dependencies} from '../dependencies';
+import {hasGrpcStatus} from '../records/firestoreErrors';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
-import type {RawMail} from './incomingMail';
+import type {IncomingMail, RawMail} from './incomingMail';
 import {MailImporter, type ImportResult} from './MailImporter';
 import {parseMail} from './parseMail';
 
-/**
- * Imports `rawMails` in order, in one transaction, and returns one result for
- * each. It checks no plan: mail keeps arriving while a tenant is read-only.
- */
-export async function importMails(
+function commitMails(
   dependencies: Dependencies,
   {id: mailboxId, tenantId}: Mailbox,
-  rawMails: RawMail[],
+  mails: IncomingMail[],
 ): Promise<ImportResult[]> {
-  if (rawMails.length === 0) return [];
-  const mails = await Promise.all(rawMails.map(parseMail));
   return runAuditedTransaction(
     dependencies,
     {tenantId, cause: 'importMails'},
@@ -41,5 +37,55 @@ export async function importMails(
       for (const mail of mails) results.push(await importer.importMail(mail));
       return results;
     },
+  );
+}
+
+/**
+ * Firestore refuses a commit above 10 MiB with INVALID_ARGUMENT. Index entries
+ * count toward that size, so it is not known beforehand.
+ */
+async function commitOrSplitMails(
+  dependencies: Dependencies,
+  mailbox: Mailbox,
+  mails: IncomingMail[],
+): Promise<ImportResult[]> {
+  try {
+    return await commitMails(dependencies, mailbox, mails);
+  } catch (error) {
+    if (
+      mails.length === 1 ||
+      !hasGrpcStatus(error, GrpcStatus.INVALID_ARGUMENT)
+    )
+      throw error;
+    const middleIndex = Math.ceil(mails.length / 2);
+    return [
+      ...(await commitOrSplitMails(
+        dependencies,
+        mailbox,
+        mails.slice(0, middleIndex),
+      )),
+      ...(await commitOrSplitMails(
+        dependencies,
+        mailbox,
+        mails.slice(middleIndex),
+      )),
+    ];
+  }
+}
+
+/**
+ * Imports `rawMails` in order and returns one result for each. It checks no
+ * plan: mail keeps arriving while a tenant is read-only.
+ */
+export async function importMails(
+  dependencies: Dependencies,
+  mailbox: Mailbox,
+  rawMails: RawMail[],
+): Promise<ImportResult[]> {
+  if (rawMails.length === 0) return [];
+  return commitOrSplitMails(
+    dependencies,
+    mailbox,
+    await Promise.all(rawMails.map(parseMail)),
   );
 }

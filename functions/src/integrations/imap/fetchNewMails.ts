@@ -11,7 +11,7 @@ import {
 /** Ends a stalled session before the next scheduled poll, which waits for this one. */
 const SESSION_TIMEOUT_MS = 50_000;
 
-const MAX_BATCH_MAIL_COUNT = 100;
+const MAX_BATCH_MAIL_COUNT = 50;
 /** Keeps the texts of a batch and their audit entries below Firestore's 10 MiB per commit. */
 const MAX_BATCH_BYTES = 1024 * 1024;
 

@@ -16,6 +16,7 @@ import {
 export async function startBackend(
   profile: Profile,
   bindHost: string = LOOPBACK_HOST,
+  startImap: (port: number, logPath: string) => Promise<void> = startImapServer,
 ): Promise<ServiceAddresses> {
   const ports = getProfilePorts(profile);
   assertProgramsInstalled();
@@ -27,7 +28,7 @@ export async function startBackend(
 
   const addresses = {bindHost, ports, runtimeDirectory};
   const capturedMails = await startSmtpServer(ports.smtp);
-  await startImapServer(ports.imap);
+  await startImap(ports.imap, join(runtimeDirectory, 'imap.log'));
   await startConsoleServer({ports, capturedMails});
   await startEmulators(addresses);
   return addresses;

@@ -1,7 +1,10 @@
 declare module 'hoodiecrow-imap' {
+  import type {EventEmitter} from 'node:events';
+  import type {Socket} from 'node:net';
+
   interface Connection {
     server: ImapServer;
-    socket: {setNoDelay: () => void};
+    socket: Socket;
   }
 
   type CommandHandler = (
@@ -11,7 +14,7 @@ declare module 'hoodiecrow-imap' {
     callback: () => void,
   ) => void;
 
-  export interface ImapServer {
+  export interface ImapServer extends EventEmitter {
     connectionHandlers: ((connection: Connection) => void)[];
     getCommandHandler: (command: string) => CommandHandler;
     setCommandHandler: (command: string, handler: CommandHandler) => void;

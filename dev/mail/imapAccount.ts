@@ -35,7 +35,7 @@ export async function runImapSession(
 export function appendMails(
   account: LocalImapAccount,
   sources: (Buffer | string)[],
-  receivedAt: number = Date.now(),
+  receivedAt = Date.now(),
 ): Promise<void> {
   return runImapSession(account, async client => {
     for (const source of sources) {

@@ -22,8 +22,15 @@ export async function startImapServer(port: number): Promise<void> {
     serverByUsername.set(username, connection.server);
     handleLogin(connection, command, data, callback);
   });
-  // It writes each response line separately, which Nagle's algorithm delays by 40 ms.
-  listener.connectionHandlers.push(({socket}) => socket.setNoDelay());
+  listener.connectionHandlers.push(connection => {
+    // hoodiecrow writes each response line separately, which Nagle's algorithm delays by 40 ms.
+    connection.socket.setNoDelay();
+    // A closing connection unsubscribes from `server`, and it subscribed to `listener`.
+    connection.socket.prependOnceListener('close', () => {
+      connection.server = listener;
+    });
+  });
+  listener.setMaxListeners(0);
   await new Promise<void>(resolve =>
     listener.listen(port, LOOPBACK_HOST, resolve),
   );

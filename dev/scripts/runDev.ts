@@ -1,9 +1,12 @@
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
+import {DEMO_PASSWORD} from '../demo/logins';
+import {seedDemoCompany} from '../demo/seedDemoCompany';
 import {startPhoneBundler, startPreviewBundler} from '../environment/expo';
 import {LOOPBACK_HOST} from '../environment/ports';
 import {runScript, SetupError, waitForSignal} from '../environment/runScript';
 import {startBackend} from '../environment/startBackend';
+import {startJobTimers} from '../functions/startJobTimers';
 
 function getLanAddress(): string {
   const address = Object.values(networkInterfaces())
@@ -25,16 +28,25 @@ runScript(async () => {
     'dev',
     isLan ? '0.0.0.0' : LOOPBACK_HOST,
   );
-  await Promise.all([
+  console.log('Seeding the demo company and starting the bundlers…');
+  const [{logins}] = await Promise.all([
+    seedDemoCompany(),
     startPreviewBundler(addresses),
     startPhoneBundler(addresses, phoneHost),
   ]);
+  startJobTimers();
 
   const {ports} = addresses;
+  const loginLines = Object.values(logins).map(
+    ({role, email}) => `  ${role.padEnd(11)}${email}`,
+  );
   console.log(`
 Dev console  http://${LOOPBACK_HOST}:${ports.console}
 Preview      http://${LOOPBACK_HOST}:${ports.preview}
 Phone        exp://${phoneHost}:${ports.metro}
+
+Test logins (password ${DEMO_PASSWORD}; the dev console shows the sign-in code)
+${loginLines.join('\n')}
 
 Press Ctrl+C to stop.`);
   return waitForSignal();

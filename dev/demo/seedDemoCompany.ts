@@ -1,0 +1,37 @@
+import {connectMailbox} from '../mail/connectMailbox';
+import {seedCustomers} from './customers';
+import {DemoClock} from './DemoClock';
+import {
+  getDemoLogins,
+  getDemoMailboxAddress,
+  type DemoLogin,
+  type StaffKey,
+} from './logins';
+import {seedOrganisation} from './organisation';
+import {seedTickets} from './tickets';
+
+export interface DemoCompany {
+  tenantId: string;
+  logins: Record<StaffKey, DemoLogin>;
+  mailboxAddress: string;
+}
+
+/**
+ * Creates the demo company through the real commands and the real mail intake.
+ * Each call on one emulator needs its own `addressSuffix`, such as `-dark`.
+ * No job timer may run meanwhile, because it would import the mail with today's date.
+ */
+export async function seedDemoCompany(
+  addressSuffix = '',
+): Promise<DemoCompany> {
+  const logins = getDemoLogins(addressSuffix);
+  const mailboxAddress = getDemoMailboxAddress(addressSuffix);
+  const clock = new DemoClock();
+  clock.setTime({weekdaysAgo: 11, hour: 9, minute: 0});
+
+  const {tenant, staff} = await seedOrganisation(clock, logins);
+  const customers = await seedCustomers(tenant);
+  const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
+  await seedTickets({tenant, clock, staff, mailbox, ...customers});
+  return {tenantId: tenant.id, logins, mailboxAddress};
+}

@@ -1,0 +1,49 @@
+import express, {Router} from 'express';
+import {z} from 'zod';
+import {getDemoMailboxAddress} from '../demo/logins';
+import {composeMail} from '../mail/composeMail';
+import {appendMails} from '../mail/imapAccount';
+
+const MAX_UPLOAD_SIZE = '100mb';
+
+const querySchema = z.object({
+  mailbox: z.string().default(getDemoMailboxAddress()),
+});
+
+const mailFormSchema = z.object({
+  from: z.string().min(1),
+  subject: z.string(),
+  text: z.string(),
+  isAutomatic: z.boolean().default(false),
+});
+
+const rawMailSchema = z
+  .instanceof(Buffer, {error: 'The request body must be a raw message'})
+  .refine(source => source.length > 0, 'The request body is empty');
+
+/** Both routes append one mail to the demo mailbox, or to the one in `?mailbox=`. */
+export function createInboxRoutes(imapPort: number): Router {
+  return Router()
+    .post(
+      '/',
+      express.raw({type: () => true, limit: MAX_UPLOAD_SIZE}),
+      async (request, response) => {
+        const {mailbox} = querySchema.parse(request.query);
+        await appendMails({port: imapPort, address: mailbox}, [
+          rawMailSchema.parse(request.body),
+        ]);
+        response.status(201).json({mailbox});
+      },
+    )
+    .post('/compose', express.json(), async (request, response) => {
+      const {mailbox} = querySchema.parse(request.query);
+      const {isAutomatic, ...fields} = mailFormSchema.parse(request.body);
+      const source = await composeMail({
+        ...fields,
+        to: mailbox,
+        headers: isAutomatic ? {'Auto-Submitted': 'auto-generated'} : {},
+      });
+      await appendMails({port: imapPort, address: mailbox}, [source]);
+      response.status(201).json({mailbox});
+    });
+}

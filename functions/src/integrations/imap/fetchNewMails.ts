@@ -138,8 +138,6 @@ async function* fetchBatches(
       );
       const mails =
         dueMessages.length > 0 ? await fetchContents(client, dueMessages) : [];
-      // imapflow answers a fetch on a closed connection with no messages, which must not advance the cursor.
-      if (!client.usable) throw new PollError('unreachable');
       yield {
         mails,
         cursor: {uidValidity, lastUid: Math.max(...group.map(({uid}) => uid))},

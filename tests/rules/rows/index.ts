@@ -3,6 +3,7 @@ import {auditRows} from './audit';
 import {authRows} from './auth';
 import {commandRows} from './commands';
 import {customerRows} from './customers';
+import {mailRows} from './mail';
 import {organisationRows} from './organisation';
 import {tenantRows} from './tenants';
 import {ticketRows} from './tickets';
@@ -13,6 +14,7 @@ export const rowsByCollection: Rows = {
   ...authRows,
   ...commandRows,
   ...customerRows,
+  ...mailRows,
   ...organisationRows,
   ...tenantRows,
   ...ticketRows,

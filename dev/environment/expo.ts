@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import express from 'express';
 import {runProcess, startService} from './childProcess';
 import type {ServiceAddresses} from './emulators';
-import {getFunctionsUrl, LOOPBACK_HOST, PROJECT_ID} from './ports';
+import {getFirebaseSettings, LOOPBACK_HOST} from './ports';
 import {SetupError} from './runScript';
 import {ROOT_DIRECTORY} from './settings';
 
@@ -51,7 +51,7 @@ export function startPhoneBundler(
   addresses: ServiceAddresses,
   phoneHost: string,
 ): Promise<void> {
-  const {ports} = addresses;
+  const settings = getFirebaseSettings(phoneHost, addresses.ports);
   return startExpo(addresses, {
     name: 'metro',
     commandArguments: [
@@ -60,11 +60,11 @@ export function startPhoneBundler(
     ],
     variables: {
       REACT_NATIVE_PACKAGER_HOSTNAME: phoneHost,
-      FIREBASE_API_KEY: 'demo',
-      FIREBASE_PROJECT_ID: PROJECT_ID,
-      FIREBASE_AUTH_URL: `http://${phoneHost}:${ports.auth}`,
-      FIREBASE_FIRESTORE_HOST: `${phoneHost}:${ports.firestore}`,
-      FIREBASE_FUNCTIONS_URL: getFunctionsUrl(phoneHost, ports),
+      FIREBASE_API_KEY: settings.apiKey,
+      FIREBASE_PROJECT_ID: settings.projectId,
+      FIREBASE_AUTH_URL: settings.authUrl,
+      FIREBASE_FIRESTORE_HOST: settings.firestoreHost,
+      FIREBASE_FUNCTIONS_URL: settings.functionsUrl,
     },
   });
 }

@@ -1,3 +1,5 @@
+import type {FirebaseSettings} from '@servitakt/mobile/src/firebase/settings';
+
 export const PROJECT_ID = 'demo-servitakt';
 export const REGION = 'europe-west3';
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -44,4 +46,18 @@ export function getPortsFromPreviewPort(previewPort: number): Ports {
 
 export function getFunctionsUrl(host: string, ports: Ports): string {
   return `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
+}
+
+/** The app's Firebase settings for the emulators on `host`. */
+export function getFirebaseSettings(
+  host: string,
+  ports: Ports,
+): Required<Omit<FirebaseSettings, 'appId'>> {
+  return {
+    apiKey: 'demo',
+    projectId: PROJECT_ID,
+    authUrl: `http://${host}:${ports.auth}`,
+    firestoreHost: `${host}:${ports.firestore}`,
+    functionsUrl: getFunctionsUrl(host, ports),
+  };
 }

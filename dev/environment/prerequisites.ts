@@ -16,19 +16,6 @@ export function assertProgramsInstalled(): void {
   }
 }
 
-export function findChromium(): string {
-  const path =
-    process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
-      .map(name => which.sync(name, {nothrow: true}))
-      .find(Boolean);
-  if (!path)
-    throw new SetupError(
-      'Chromium is missing: put "chromium" on PATH or set CHROMIUM_PATH.',
-    );
-  return path;
-}
-
 export async function assertPortsFree(
   host: string,
   ports: Ports,

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {chromium} from '@playwright/test';
-import {findChromium} from '../environment/prerequisites';
+import {getLaunchOptions} from '../environment/chromium';
 import {registerCleanup, runScript} from '../environment/runScript';
 import {ROOT_DIRECTORY} from '../environment/settings';
 
@@ -46,7 +46,7 @@ function buildHtml(
 
 runScript(async () => {
   const logoSvg = readFileSync(join(ASSET_DIRECTORY, 'logo.svg'), 'utf8');
-  const browser = await chromium.launch({executablePath: findChromium()});
+  const browser = await chromium.launch(getLaunchOptions());
   registerCleanup(() => browser.close());
   const page = await browser.newPage({
     viewport: {width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX},

@@ -4,6 +4,7 @@ import {mailCommands} from '../mail/commands';
 import {idSchema, instantSchema} from '../records/fields';
 import {ticketCommands} from '../tickets/commands';
 import type {CommandDefinition} from './commandDefinition';
+import {FailureError} from './failure';
 
 export const MAX_BATCH_SIZE = 25;
 export const MAX_COMMAND_AGE_DAYS = 90;
@@ -25,6 +26,20 @@ export const commandDefinitions: Record<CommandType, CommandDefinition> =
 
 export function isCommandType(type: string): type is CommandType {
   return Object.keys(commands).includes(type);
+}
+
+export function parseCommandPayload<Type extends CommandType>(
+  type: Type,
+  payload: unknown,
+): PayloadOf<Type> {
+  const result = commandDefinitions[type].payloadSchema.safeParse(payload);
+  if (!result.success) {
+    throw new FailureError({
+      kind: 'invalidInput',
+      fields: result.error.issues.map(({path}) => path.join('.')),
+    });
+  }
+  return result.data as PayloadOf<Type>;
 }
 
 /** `type` and `payload` are validated per command, so that one bad command cannot block a batch. */

@@ -13,6 +13,6 @@ export const ticketCollections = {
     schema: ticketEntrySchema,
     readableBy: 'workTickets',
     isDepartmentScoped: true,
-    unindexedFields: ['body', 'events'],
+    unindexedFields: ['body', 'quotedBody', 'events'],
   },
 } satisfies Record<string, CollectionDefinition>;

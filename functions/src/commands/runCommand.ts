@@ -7,6 +7,7 @@ import {
   getReceiptId,
   isCommandType,
   MAX_COMMAND_AGE_DAYS,
+  parseCommandPayload,
   SCHEMA_VERSION,
   type Command,
   type CommandType,
@@ -21,20 +22,6 @@ import {commandHandlers} from './handlers';
 
 /** Longer than `MAX_COMMAND_AGE_DAYS`, so a replay finds its receipt or is too old to run. */
 const RECEIPT_RETENTION_DAYS = MAX_COMMAND_AGE_DAYS + 30;
-
-function parsePayload<Type extends CommandType>(
-  type: Type,
-  payload: unknown,
-): PayloadOf<Type> {
-  const result = commandDefinitions[type].payloadSchema.safeParse(payload);
-  if (!result.success) {
-    throw new FailureError({
-      kind: 'invalidInput',
-      fields: result.error.issues.map(({path}) => path.join('.')),
-    });
-  }
-  return result.data as PayloadOf<Type>;
-}
 
 function runHandler<Type extends CommandType>(
   context: CommandContext,
@@ -86,7 +73,11 @@ export function runCommand(
         tenant,
         dependencies.secrets,
       );
-      await runHandler(context, type, parsePayload(type, command.payload));
+      await runHandler(
+        context,
+        type,
+        parseCommandPayload(type, command.payload),
+      );
       records.create('commandReceipts', {
         id: receiptId,
         ownerId: userId,

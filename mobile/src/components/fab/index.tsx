@@ -1,0 +1,29 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useTheme} from '@app/theme';
+import {Touchable} from '../touchable';
+import {useStyles} from './styles';
+
+/** The gold "+" above the tab bar. */
+export function Fab({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <LinearGradient
+        colors={colors.accentGradient}
+        start={{x: 0, y: 0}}
+        end={{x: 1, y: 1}}
+        style={styles.circle}>
+        <Plus size={26} color={colors.onAccent} strokeWidth={2.4} />
+      </LinearGradient>
+    </Touchable>
+  );
+}

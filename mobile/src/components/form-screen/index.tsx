@@ -1,0 +1,86 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {BottomBar} from '../bottom-bar';
+import {Button} from '../button';
+import {Screen} from '../screen';
+import {DiscardSheet} from '../sheet/DiscardSheet';
+import {styles} from './styles';
+
+/** Keeps the focused field above the save button, which sits on the keyboard. */
+const KEYBOARD_CLEARANCE = 96;
+
+interface Props<Input extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  saveLabel?: string;
+  /** Resolves to whether the values were saved. If not, the form stays open with its input. */
+  onSave: (values: Output) => Promise<boolean>;
+  /** Goes back by default. */
+  onSaved?: () => void;
+  children: ReactNode;
+}
+
+/** A long form with its save button above the keyboard. It asks before discarding input. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  saveLabel,
+  onSave,
+  onSaved,
+  children,
+}: Props<Input, Output>): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
+  const isSaved = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(isDirty, ({data: {action}}) => {
+    if (isSaved.current) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  async function saveValues(values: Output): Promise<void> {
+    if (isSaved.current || !(await onSave(values))) return;
+    isSaved.current = true;
+    if (onSaved) onSaved();
+    else navigation.goBack();
+  }
+
+  return (
+    <Screen title={title}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {children}
+      </KeyboardAwareScrollView>
+      <BottomBar>
+        <Button
+          label={saveLabel ?? t('common.save')}
+          isBusy={isSubmitting}
+          onPress={() => void form.handleSubmit(saveValues)()}
+        />
+      </BottomBar>
+      {blockedAction && (
+        <DiscardSheet
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

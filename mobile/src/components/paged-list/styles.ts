@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {FAB_CLEARANCE, space} from '@app/theme';
+
+export const styles = StyleSheet.create({
+  content: {paddingHorizontal: space.md, paddingBottom: FAB_CLEARANCE},
+  header: {gap: 14, paddingTop: 14, paddingBottom: 10},
+  separator: {height: 10},
+  spinner: {padding: space.md},
+});

@@ -1,0 +1,17 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Registration} from '@servitakt/domain';
+
+export interface SentCode {
+  maskedEmail: string;
+  resendAt: number;
+}
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  Register: undefined;
+  ResetPassword: {email: string};
+  Code: {sentCode: SentCode; registration: Registration | null};
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> =
+  NativeStackScreenProps<AuthRoutes, Name>;

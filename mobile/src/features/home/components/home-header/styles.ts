@@ -1,0 +1,21 @@
+import {createStyles, radius, space} from '@app/theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  header: {
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  bar: {minHeight: 52, gap: 6},
+  brand: {flex: 1},
+  tiles: {marginTop: space.sm},
+  tile: {
+    flex: 1,
+    gap: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: 10,
+    borderRadius: radius.button,
+    backgroundColor: colors.headerSurface,
+  },
+}));

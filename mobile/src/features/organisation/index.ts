@@ -1,0 +1,1 @@
+export {useActiveUsers} from './hooks/useActiveUsers';

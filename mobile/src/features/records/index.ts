@@ -1,0 +1,2 @@
+export {FieldValue} from './components/field-value';
+export {getFieldLabel, isDisplayedField} from './fieldLabels';

@@ -1,0 +1,2 @@
+export {useApplyPreferences} from './hooks/usePreferences';
+export {SettingsScreen} from './screens/SettingsScreen';

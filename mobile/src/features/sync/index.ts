@@ -1,0 +1,2 @@
+export {useProblemToasts} from './hooks/useProblemToasts';
+export {SyncScreen} from './screens/SyncScreen';

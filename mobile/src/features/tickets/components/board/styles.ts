@@ -1,0 +1,68 @@
+import {createStyles, radius, space} from '@app/theme';
+import {BOARD_PADDING, COLUMN_GAP, DROP_BAR} from './geometry';
+
+export const useStyles = createStyles(({colors, shadows}) => ({
+  board: {flex: 1},
+  columns: {gap: COLUMN_GAP, paddingHorizontal: BOARD_PADDING},
+  column: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.transparent,
+    backgroundColor: colors.sunkenSurface,
+  },
+  hoveredColumn: {borderColor: colors.accent},
+  columnHeader: {paddingHorizontal: space.sm, paddingVertical: 11},
+  columnTitle: {flexShrink: 1},
+  columnContent: {paddingHorizontal: space.xs},
+  dot: {width: 10, height: 10, borderRadius: radius.pill},
+  outline: {
+    borderRadius: radius.card,
+    outlineWidth: 1.5,
+    outlineOffset: -1.5,
+    outlineStyle: 'dashed',
+    outlineColor: colors.strongBorder,
+  },
+  emptyColumn: {minHeight: 96, alignItems: 'center', justifyContent: 'center'},
+  hidden: {opacity: 0},
+  liftedLayer: {position: 'absolute', pointerEvents: 'none'},
+  liftedCard: {borderColor: colors.accent, boxShadow: shadows.raised},
+  dropBar: {
+    position: 'absolute',
+    left: DROP_BAR.margin,
+    right: DROP_BAR.margin,
+    bottom: DROP_BAR.margin,
+    padding: DROP_BAR.padding,
+    borderRadius: 22,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
+  slotRow: {
+    height: DROP_BAR.slotHeight,
+    flexDirection: 'row',
+    gap: 6,
+    padding: 2,
+  },
+  slot: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.secondaryText,
+  },
+  lockedSlot: {
+    borderColor: colors.transparent,
+    backgroundColor: colors.mutedSurface,
+  },
+  activeSlot: {
+    borderStyle: 'solid',
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,34 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement} from 'react';
+import {Row} from '@app/components/row';
+import {Text} from '@app/components/text';
+import {useTheme, type Tone} from '@app/theme';
+import {useStyles} from './styles';
+
+interface Props {
+  icon: LucideIcon;
+  label: string;
+  time: string;
+  tone?: Tone;
+}
+
+export function EntryHeader({
+  icon: Icon,
+  label,
+  time,
+  tone = 'neutral',
+}: Props): ReactElement {
+  const styles = useStyles();
+  const color = useTheme().tones[tone].text;
+  return (
+    <Row style={styles.header}>
+      <Icon size={15} color={color} style={styles.headerIcon} />
+      <Text variant="caption" style={[styles.headerLabel, {color}]}>
+        {label}
+      </Text>
+      <Text variant="caption" style={{color}}>
+        {time}
+      </Text>
+    </Row>
+  );
+}

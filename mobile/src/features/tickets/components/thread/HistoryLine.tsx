@@ -1,0 +1,69 @@
+import type {HistoryEntry, TicketEvent} from '@servitakt/domain';
+import type {TFunction} from 'i18next';
+import Route from 'lucide-react-native/icons/route';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat, type Format} from '@app/i18n/useFormat';
+import {EntryHeader} from './EntryHeader';
+import {useStyles} from './styles';
+
+function describeEvent(
+  t: TFunction,
+  {formatDuration}: Format,
+  event: TicketEvent,
+): string {
+  switch (event.type) {
+    case 'created':
+    case 'descriptionChanged':
+      return t(`tickets.events.${event.type}`);
+    case 'statusChanged':
+      return t('tickets.events.statusChanged', {name: event.statusName});
+    case 'titleChanged':
+      return t('tickets.events.titleChanged', {title: event.title});
+    case 'priorityChanged':
+      return t('tickets.events.priorityChanged', {
+        name: t(`tickets.priorities.${event.priority}`),
+      });
+    case 'estimateChanged':
+      return t('tickets.events.estimateChanged', {
+        duration: formatDuration(event.estimatedMinutes),
+      });
+    case 'assigneeChanged':
+      return event.assigneeName
+        ? t('tickets.events.assigned', {name: event.assigneeName})
+        : t('tickets.events.unassigned');
+    case 'customerChanged':
+      return t('tickets.events.customerChanged', {
+        name: event.customerName ?? t('tickets.noCustomer'),
+      });
+    case 'contactChanged':
+      return t('tickets.events.contactChanged', {
+        name: event.contactName ?? t('customers.noContact'),
+      });
+  }
+}
+
+export function HistoryLine({
+  entry,
+  time,
+}: {
+  entry: HistoryEntry;
+  time: string;
+}): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const format = useFormat();
+  const description = entry.events
+    .map(event => describeEvent(t, format, event))
+    .join(', ');
+  return (
+    <View style={styles.historyLine}>
+      <EntryHeader
+        icon={Route}
+        label={[description, entry.authorName].filter(Boolean).join(' · ')}
+        time={time}
+      />
+    </View>
+  );
+}

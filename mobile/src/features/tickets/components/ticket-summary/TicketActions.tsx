@@ -1,0 +1,67 @@
+import type {Ticket} from '@servitakt/domain';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Hand from 'lucide-react-native/icons/hand';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionBar} from '@app/components/action-bar';
+import {useOpenLink} from '@app/hooks/useOpenLink';
+import {useCurrentUser} from '@app/providers/AccountContext';
+import {useRecord} from '@app/sync';
+import {useTicketCommands} from '../../hooks/useTicketCommands';
+
+interface Props {
+  ticket: Ticket;
+  onChangeStatus: () => void;
+  onAssign: () => void;
+}
+
+export function TicketActions({
+  ticket,
+  onChangeStatus,
+  onAssign,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const user = useCurrentUser();
+  const {updateTicket} = useTicketCommands();
+  const {callPhone, writeMail} = useOpenLink();
+  const contact = useRecord('contacts', ticket.contactId).record;
+  const customer = useRecord('customers', ticket.customerId).record;
+  const phone = contact?.phone ?? customer?.phone;
+  const email = contact?.email ?? ticket.requesterEmail;
+  // The tag routes the customer's answer back to this ticket.
+  const subject =
+    ticket.number === null
+      ? ticket.title
+      : `[#${ticket.number}] ${ticket.title}`;
+  const takeTicket = (): void =>
+    void updateTicket(ticket, {assigneeId: user.id}, {assignee: user});
+
+  return (
+    <ActionBar
+      actions={[
+        ...(ticket.assigneeId === null
+          ? [{icon: Hand, label: t('tickets.take'), onPress: takeTicket}]
+          : []),
+        {
+          icon: ArrowRightLeft,
+          label: t('records.fields.statusId'),
+          onPress: onChangeStatus,
+        },
+        {icon: UserRoundPlus, label: t('tickets.assign'), onPress: onAssign},
+        {
+          icon: Mail,
+          label: t('common.email'),
+          onPress: email ? () => writeMail(email, subject) : undefined,
+        },
+        {
+          icon: Phone,
+          label: t('common.call'),
+          onPress: phone ? () => callPhone(phone) : undefined,
+        },
+      ]}
+    />
+  );
+}

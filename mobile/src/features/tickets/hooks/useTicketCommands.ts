@@ -1,0 +1,127 @@
+import {
+  assertTransitionAllowed,
+  buildFieldUpdate,
+  buildNoteEntry,
+  buildTicket,
+  deriveStatusFields,
+  deriveTicketFields,
+  getInitialStatus,
+  getTicketReferences,
+  type Ticket,
+  type TicketFields,
+  type TicketReferences,
+  type WorkflowStatus,
+} from '@servitakt/domain';
+import {useWorkflow} from '@app/features/workflow';
+import {useCurrentUser} from '@app/providers/AccountContext';
+import {useDependencies} from '@app/providers/DependenciesContext';
+import {predictCreate, predictUpdate, useSubmit} from '@app/sync';
+import {getTicketLabel} from '../describeTicket';
+
+/** Each function resolves to whether the command was queued. */
+interface TicketCommands {
+  createTicket: (
+    id: string,
+    fields: TicketFields,
+    references: TicketReferences,
+  ) => Promise<boolean>;
+  /** `ticket` is the version that the edit started from. `references` names the newly chosen records. */
+  updateTicket: (
+    ticket: Ticket,
+    values: Partial<TicketFields>,
+    references?: Partial<TicketReferences>,
+  ) => Promise<boolean>;
+  changeStatus: (ticket: Ticket, status: WorkflowStatus) => Promise<boolean>;
+  addNote: (ticket: Ticket, body: string) => Promise<boolean>;
+}
+
+export function useTicketCommands(): TicketCommands {
+  const {generateId} = useDependencies().device;
+  const user = useCurrentUser();
+  const {submitCommand} = useSubmit();
+  const statuses = useWorkflow().rows;
+
+  return {
+    createTicket: (id, fields, references) =>
+      submitCommand(
+        'createTicket',
+        {...fields, id},
+        {
+          label: fields.title,
+          predict: () => [
+            predictCreate(
+              'tickets',
+              user.tenantId,
+              buildTicket(
+                {
+                  ...fields,
+                  id,
+                  number: null,
+                  source: 'manual',
+                  requesterEmail: null,
+                },
+                references,
+                getInitialStatus(statuses),
+              ),
+            ),
+          ],
+        },
+      ),
+
+    async updateTicket(ticket, values, references) {
+      const update = buildFieldUpdate(ticket, values);
+      if (Object.keys(update.changes).length === 0) return true;
+      return submitCommand('updateTicket', update, {
+        label: getTicketLabel(ticket),
+        predict: () => [
+          predictUpdate(
+            'tickets',
+            ticket,
+            deriveTicketFields(
+              {...ticket, ...values},
+              {...getTicketReferences(ticket), ...references},
+            ),
+          ),
+        ],
+      });
+    },
+
+    changeStatus: (ticket, status) =>
+      submitCommand(
+        'changeTicketStatus',
+        buildFieldUpdate(ticket, {statusId: status.id}),
+        {
+          label: getTicketLabel(ticket),
+          predict: () => {
+            const current = statuses.find(({id}) => id === ticket.statusId);
+            if (current) assertTransitionAllowed(current, status);
+            return [
+              predictUpdate(
+                'tickets',
+                ticket,
+                deriveStatusFields(status, Date.now()),
+              ),
+            ];
+          },
+        },
+      ),
+
+    addNote(ticket, body) {
+      const id = generateId();
+      return submitCommand(
+        'addTicketNote',
+        {id, ticketId: ticket.id, body},
+        {
+          label: getTicketLabel(ticket),
+          predict: () => [
+            predictCreate(
+              'ticketEntries',
+              user.tenantId,
+              buildNoteEntry({id, ticket, author: user}, body),
+            ),
+          ],
+        },
+      );
+    },
+  };
+}

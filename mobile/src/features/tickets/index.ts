@@ -1,0 +1,14 @@
+export {TicketList} from './components/ticket-list';
+export {TicketPrefetch} from './components/ticket-prefetch';
+export {getTicketCaption} from './describeTicket';
+export {
+  buildAssignedTicketsQuery,
+  buildTicketsOfDayQuery,
+  buildTicketsQuery,
+  OPEN_TICKETS_QUERY,
+} from './queries';
+export {TicketCreateScreen} from './screens/TicketCreateScreen';
+export {TicketDetailScreen} from './screens/TicketDetailScreen';
+export {TicketEditScreen} from './screens/TicketEditScreen';
+export {TicketsScreen} from './screens/TicketsScreen';
+export {getPresetFilter} from './ticketFilter';

@@ -1,0 +1,48 @@
+import {
+  buildQuery,
+  getDayRange,
+  ticketQueries,
+  type CalendarDay,
+  type RecordQuery,
+} from '@servitakt/domain';
+import {OPEN_FILTER, type TicketFilter} from './ticketFilter';
+
+const SHORT_PAGE_SIZE = 25;
+
+export function buildTicketsQuery(
+  filter: TicketFilter,
+  pageSize?: number,
+): RecordQuery<'tickets'> {
+  return buildQuery(ticketQueries.tickets, {equals: filter, pageSize});
+}
+
+export const OPEN_TICKETS_QUERY = buildTicketsQuery(OPEN_FILTER);
+
+export function buildTicketSearchQuery(token: string): RecordQuery<'tickets'> {
+  return buildQuery(ticketQueries.ticketSearch, {contains: token});
+}
+
+/** A user's open tickets, most urgent first. */
+export function buildAssignedTicketsQuery(
+  assigneeId: string,
+): RecordQuery<'tickets'> {
+  return buildQuery(ticketQueries.ticketsByUrgency, {
+    equals: {isClosed: false, assigneeId},
+    pageSize: SHORT_PAGE_SIZE,
+  });
+}
+
+export function buildTicketsOfDayQuery(
+  day: CalendarDay,
+): RecordQuery<'tickets'> {
+  return buildQuery(ticketQueries.ticketsByCreation, {range: getDayRange(day)});
+}
+
+export function buildThreadQuery(
+  ticketId: string,
+): RecordQuery<'ticketEntries'> {
+  return buildQuery(ticketQueries.entries, {
+    equals: {ticketId},
+    pageSize: SHORT_PAGE_SIZE,
+  });
+}

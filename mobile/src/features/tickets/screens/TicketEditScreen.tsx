@@ -1,0 +1,29 @@
+import type {Ticket} from '@servitakt/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MissingRecordScreen} from '@app/components/load-state/MissingRecordScreen';
+import type {ScreenProps} from '@app/navigation/routes';
+import {useRecord} from '@app/sync';
+import {TicketForm} from '../components/ticket-form';
+import {useTicketCommands} from '../hooks/useTicketCommands';
+
+export function TicketEditScreen({
+  route,
+}: ScreenProps<'TicketEdit'>): ReactElement {
+  const {t} = useTranslation();
+  const {updateTicket} = useTicketCommands();
+  const state = useRecord('tickets', route.params.ticketId);
+  // The edit is compared with the version it started from, not with later updates.
+  const [ticket, setTicket] = useState<Ticket | null>(null);
+  if (!ticket && state.record) setTicket(state.record);
+
+  if (!ticket)
+    return <MissingRecordScreen title={t('tickets.edit')} state={state} />;
+  return (
+    <TicketForm
+      ticket={ticket}
+      initialValues={ticket}
+      onSave={(fields, references) => updateTicket(ticket, fields, references)}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export {useWorkflow} from './hooks/useWorkflow';

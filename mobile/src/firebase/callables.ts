@@ -1,0 +1,41 @@
+import type {
+  CodeRequest,
+  CodeRequestResult,
+  CodeVerification,
+  CodeVerificationResult,
+  Command,
+  CommandBatchResult,
+} from '@servitakt/domain';
+import {
+  httpsCallable,
+  httpsCallableFromURL,
+  type Functions,
+} from 'firebase/functions';
+import {limitDuration} from './requestError';
+
+interface Callables {
+  executeCommands: {input: {commands: Command[]}; output: CommandBatchResult};
+  requestSignInCode: {input: CodeRequest; output: CodeRequestResult};
+  verifySignInCode: {input: CodeVerification; output: CodeVerificationResult};
+}
+
+export type CallFunction = <Name extends keyof Callables>(
+  name: Name,
+  input: Callables[Name]['input'],
+) => Promise<Callables[Name]['output']>;
+
+export function createFunctionCaller(
+  functions: Functions,
+  functionsUrl: string | undefined,
+): CallFunction {
+  return async <Name extends keyof Callables>(
+    name: Name,
+    input: Callables[Name]['input'],
+  ) => {
+    const callable = functionsUrl
+      ? httpsCallableFromURL(functions, `${functionsUrl}/${name}`)
+      : httpsCallable(functions, name);
+    const {data} = await limitDuration(callable(input));
+    return data as Callables[Name]['output'];
+  };
+}

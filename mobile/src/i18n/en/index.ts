@@ -1,0 +1,34 @@
+import auth from './auth.json';
+import calendar from './calendar.json';
+import common from './common.json';
+import customers from './customers.json';
+import errors from './errors.json';
+import failures from './failures.json';
+import home from './home.json';
+import more from './more.json';
+import navigation from './navigation.json';
+import records from './records.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import tickets from './tickets.json';
+import time from './time.json';
+import validation from './validation.json';
+import type {de} from '../de';
+
+export const en: typeof de = {
+  auth,
+  calendar,
+  common,
+  customers,
+  errors,
+  failures,
+  home,
+  more,
+  navigation,
+  records,
+  settings,
+  sync,
+  tickets,
+  time,
+  validation,
+};

@@ -1,0 +1,45 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {CustomerDetailScreen} from '@app/features/customer-detail';
+import {SettingsScreen} from '@app/features/settings';
+import {SyncScreen} from '@app/features/sync';
+import {
+  TicketCreateScreen,
+  TicketDetailScreen,
+  TicketEditScreen,
+} from '@app/features/tickets';
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Gives each record its own screen instance, so that no state carries over to another record. */
+function getRouteId({params}: {params: object | undefined}): string {
+  return JSON.stringify(params);
+}
+
+export function AppNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="TicketDetail"
+        component={TicketDetailScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen name="TicketCreate" component={TicketCreateScreen} />
+      <Stack.Screen
+        name="TicketEdit"
+        component={TicketEditScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="CustomerDetail"
+        component={CustomerDetailScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+    </Stack.Navigator>
+  );
+}

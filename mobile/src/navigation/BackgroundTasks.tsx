@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {useApplyPreferences} from '@app/features/settings';
+import {useProblemToasts} from '@app/features/sync';
+import {TicketPrefetch} from '@app/features/tickets';
+
+/** Work that runs on every screen while a user is signed in. It renders nothing visible. */
+export function BackgroundTasks(): ReactElement {
+  useApplyPreferences();
+  useProblemToasts();
+  return <TicketPrefetch />;
+}

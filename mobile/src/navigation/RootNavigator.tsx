@@ -1,0 +1,61 @@
+import {PortalProvider} from '@gorhom/portal';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {AuthNavigator} from '@app/features/auth';
+import {AccountProvider} from '@app/providers/AccountProvider';
+import {SyncProvider} from '@app/providers/SyncProvider';
+import {useSessionStore} from '@app/store/session.store';
+import {useTheme} from '@app/theme';
+import {AppNavigator} from './AppNavigator';
+import {BackgroundTasks} from './BackgroundTasks';
+import {linking} from './linking';
+
+const DOCUMENT_TITLE = {enabled: false};
+
+function useNavigationTheme(): NavigationTheme {
+  const {mode, colors} = useTheme();
+  const base = mode === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      background: colors.background,
+      card: colors.surface,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const session = useSessionStore(state => state.session);
+  const theme = useNavigationTheme();
+
+  if (!session) {
+    return (
+      <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+        <PortalProvider>
+          <AuthNavigator />
+        </PortalProvider>
+      </NavigationContainer>
+    );
+  }
+  return (
+    <SyncProvider session={session}>
+      <AccountProvider>
+        <NavigationContainer
+          theme={theme}
+          linking={linking}
+          documentTitle={DOCUMENT_TITLE}>
+          <PortalProvider>
+            <AppNavigator />
+            <BackgroundTasks />
+          </PortalProvider>
+        </NavigationContainer>
+      </AccountProvider>
+    </SyncProvider>
+  );
+}

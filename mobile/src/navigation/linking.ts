@@ -1,0 +1,28 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import type {StackRoutes} from './routes';
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['servitakt://'],
+  config: {
+    // A deep link opens on top of the tabs, so that "back" has a target.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Tickets: 'tickets',
+          Customers: 'customers',
+          Calendar: 'calendar',
+          Time: 'time',
+          More: 'more',
+        },
+      },
+      TicketCreate: 'tickets/new',
+      TicketDetail: 'tickets/:ticketId',
+      TicketEdit: 'tickets/:ticketId/edit',
+      CustomerDetail: 'customers/:customerId',
+      Settings: 'settings',
+      Sync: 'sync',
+    },
+  },
+};

@@ -1,0 +1,34 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+/* eslint-disable @typescript-eslint/no-empty-object-type, @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
+/* eslint-enable */
+
+export type TicketPreset = 'open' | 'mine' | 'critical' | 'unassigned';
+
+export type TabRoutes = {
+  Home: undefined;
+  Tickets: {preset?: TicketPreset} | undefined;
+  Customers: undefined;
+  Calendar: undefined;
+  Time: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  TicketDetail: {ticketId: string};
+  TicketCreate: {customerId?: string} | undefined;
+  TicketEdit: {ticketId: string};
+  CustomerDetail: {customerId: string};
+  Settings: undefined;
+  Sync: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;

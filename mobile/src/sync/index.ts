@@ -1,0 +1,12 @@
+export {useDraft} from './hooks/useDraft';
+export {
+  useIsOnline,
+  useIsPendingSync,
+  useQueueEntries,
+} from './hooks/useQueueState';
+export {useRecord, useRecords} from './hooks/useRecords';
+export {useSearch} from './hooks/useSearch';
+export type {LoadStatus, RecordList} from './hooks/useSource';
+export {useSubmit} from './hooks/useSubmit';
+export {formatCount, useTotals} from './hooks/useTotals';
+export {predictCreate, predictUpdate} from './pendingChange';

@@ -2,10 +2,11 @@ export const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 /** A feature may import only features of earlier rows, which rules out cycles. */
 const FEATURE_LAYERS = [
-  ['auth', 'plans', 'organisation', 'workflow', 'records'],
-  ['customers', 'sync'],
-  ['tickets'],
-  ['calendar', 'time', 'customer-detail', 'settings'],
+  ['auth', 'plans', 'records', 'attachments'],
+  ['organisation', 'workflow', 'notifications'],
+  ['customers', 'sync', 'audit', 'company'],
+  ['tickets', 'mail'],
+  ['calendar', 'time', 'customer-detail', 'search', 'settings'],
   ['home', 'more'],
 ];
 

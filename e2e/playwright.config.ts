@@ -1,4 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import {baseConfig} from './support/baseConfig';
 
-export default defineConfig(baseConfig, {testMatch: '*.spec.ts', use: {locale: 'en-GB'}});
+export default defineConfig(baseConfig, {
+  testMatch: '*.spec.ts',
+  use: {locale: 'en-GB'},
+});

@@ -90,7 +90,7 @@ const CUSTOMERS = [
   },
 ] as const;
 
-export type CustomerName = (typeof CUSTOMERS)[number]['name'];
+type CustomerName = (typeof CUSTOMERS)[number]['name'];
 export type ContactName =
   (typeof CUSTOMERS)[number]['contacts'][number]['name'];
 

@@ -5,8 +5,13 @@ import {SetupError} from './runScript';
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name => which.sync(name, {nothrow: true})).find(Boolean);
-  if (!path) throw new SetupError('Chromium is missing: put "chromium" on PATH or set CHROMIUM_PATH.');
+    ['chromium', 'chromium-browser', 'google-chrome']
+      .map(name => which.sync(name, {nothrow: true}))
+      .find(Boolean);
+  if (!path)
+    throw new SetupError(
+      'Chromium is missing: put "chromium" on PATH or set CHROMIUM_PATH.',
+    );
   return path;
 }
 

@@ -1,7 +1,7 @@
 import type {FirebaseSettings} from '@servitakt/mobile/src/firebase/settings';
 
 export const PROJECT_ID = 'demo-servitakt';
-export const REGION = 'europe-west3';
+const REGION = 'europe-west3';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** Each profile has its own block of ports, so that tests can run beside `npm run dev`. */

@@ -1,8 +1,13 @@
 import {createFunctions} from '@servitakt/functions/src/createFunctions';
 import {createDevDependencies} from './createDevDependencies';
 
-export const {executeCommands, requestSignInCode, verifySignInCode, jobs} =
-  createFunctions({
-    secrets: [],
-    createDependencies: createDevDependencies,
-  });
+export const {
+  executeCommands,
+  requestSignInCode,
+  verifySignInCode,
+  jobs,
+  triggers,
+} = createFunctions({
+  secrets: [],
+  createDependencies: createDevDependencies,
+});

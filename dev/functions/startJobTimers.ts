@@ -6,7 +6,10 @@ import {
 import {registerCleanup} from '../environment/runScript';
 import {createDevDependencies} from './createDevDependencies';
 
-const INTERVAL_MS_BY_JOB: Record<JobName, number> = {pollMailboxes: 2000};
+const INTERVAL_MS_BY_JOB: Record<JobName, number> = {
+  deliverDueMails: 30_000,
+  pollMailboxes: 2000,
+};
 
 /** Runs every scheduled job repeatedly in this process, because the emulator has no scheduler. */
 export function startJobTimers(): void {

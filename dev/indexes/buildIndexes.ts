@@ -1,6 +1,7 @@
 import {
   collectionDefinitions,
   collectionNames,
+  type CollectionName,
   type Ordering,
   type QueryDefinition,
 } from '@servitakt/domain';
@@ -22,11 +23,6 @@ interface IndexFile {
     indexes: [];
   }[];
 }
-
-/** Firestore deletes a document some time after this field's instant. */
-const TTL_FIELDS = [
-  {collectionGroup: 'commandReceipts', fieldPath: 'expiresAt'},
-];
 
 function buildOrderField({field, direction}: Ordering): IndexField {
   return {
@@ -97,6 +93,24 @@ function listIndexFields({
   return indexes.filter(fields => fields.length > 1);
 }
 
+function listFieldOverrides(
+  collectionGroup: CollectionName,
+): IndexFile['fieldOverrides'] {
+  const {unindexedFields = [], ttlField} =
+    collectionDefinitions[collectionGroup];
+  const overrides: IndexFile['fieldOverrides'] = unindexedFields.map(
+    fieldPath => ({collectionGroup, fieldPath, indexes: []}),
+  );
+  if (ttlField)
+    overrides.push({
+      collectionGroup,
+      fieldPath: ttlField,
+      ttl: true,
+      indexes: [],
+    });
+  return overrides;
+}
+
 export function buildIndexes(queries: readonly QueryDefinition[]): IndexFile {
   const indexes = queries.flatMap(query =>
     listIndexFields(query).map(fields => ({
@@ -109,17 +123,6 @@ export function buildIndexes(queries: readonly QueryDefinition[]): IndexFile {
     indexes: [
       ...new Map(indexes.map(index => [JSON.stringify(index), index])).values(),
     ],
-    fieldOverrides: [
-      ...collectionNames.flatMap(collectionGroup =>
-        (collectionDefinitions[collectionGroup].unindexedFields ?? []).map(
-          fieldPath => ({collectionGroup, fieldPath, indexes: [] as []}),
-        ),
-      ),
-      ...TTL_FIELDS.map(field => ({
-        ...field,
-        ttl: true as const,
-        indexes: [] as [],
-      })),
-    ],
+    fieldOverrides: collectionNames.flatMap(listFieldOverrides),
   };
 }

@@ -1,8 +1,9 @@
 const FRAME_STORAGE_KEY = 'preview:hasFrame';
 
-/** A phone draws no focus ring or scroll bar, and selects no text while dragging. */
+/** A phone draws no focus ring or scroll bar, grows a text area with its text, and selects nothing while dragging. */
 const PHONE_STYLES = `
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; }
   body { user-select: none; }
 `;

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {
   getCollectionPath,
   getRecordPath,
@@ -25,6 +26,8 @@ import type {RecordTransaction} from '@servitakt/functions/src/records/RecordTra
 import {runAuditedTransaction} from '@servitakt/functions/src/records/runAuditedTransaction';
 import {createTrialTenant} from '@servitakt/functions/src/tenants/createTrialTenant';
 import {createDevDependencies} from '../functions/createDevDependencies';
+
+const JOB_POLL_INTERVAL_MS = 100;
 
 interface TenantOptions {
   companyName?: string;
@@ -144,6 +147,12 @@ export class TestTenant {
       throw new Error(
         `Command type=${type} was rejected: ${JSON.stringify(result.failure)}`,
       );
+  }
+
+  /** Waits until the emulator's trigger has completed the tenant's long jobs. */
+  async waitForLongJobs(): Promise<void> {
+    while ((await this.listRecords('longJobs')).length > 0)
+      await sleep(JOB_POLL_INTERVAL_MS);
   }
 
   async getRecord<Name extends CollectionName>(

@@ -9,7 +9,14 @@ export function generateEmail(): string {
 }
 
 /** Gives `user` an Auth account, so that they can sign in through the app. */
-export async function createLogin({id, email}: Pick<User, 'id' | 'email'>): Promise<Credentials> {
-  await createDevDependencies().auth.createUser({uid: id, email, password: TEST_PASSWORD});
+export async function createLogin({
+  id,
+  email,
+}: Pick<User, 'id' | 'email'>): Promise<Credentials> {
+  await createDevDependencies().auth.createUser({
+    uid: id,
+    email,
+    password: TEST_PASSWORD,
+  });
   return {email, password: TEST_PASSWORD};
 }

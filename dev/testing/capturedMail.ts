@@ -4,14 +4,19 @@ import type {CapturedMail} from '../mail/smtpServer';
 
 /** Returns the mail that the server has sent to `recipient`, oldest first. */
 export async function fetchMailsTo(recipient: string): Promise<CapturedMail[]> {
-  const response = await fetch(`http://${LOOPBACK_HOST}:${getRunningPorts().console}/api/mails`);
+  const response = await fetch(
+    `http://${LOOPBACK_HOST}:${getRunningPorts().console}/api/mails`,
+  );
   const mails = (await response.json()) as CapturedMail[];
   return mails.filter(({recipients}) => recipients.includes(recipient));
 }
 
 export async function fetchSignInCode(recipient: string): Promise<string> {
-  const codes = (await fetchMailsTo(recipient)).map(({text}) => /: (\d{6})$/m.exec(text)?.[1]);
+  const codes = (await fetchMailsTo(recipient)).map(
+    ({text}) => /: (\d{6})$/m.exec(text)?.[1],
+  );
   const code = codes.filter(Boolean).at(-1);
-  if (!code) throw new Error(`No sign-in code was mailed to recipient=${recipient}`);
+  if (!code)
+    throw new Error(`No sign-in code was mailed to recipient=${recipient}`);
   return code;
 }

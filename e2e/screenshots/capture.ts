@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {join} from 'node:path';
-import {seedDemoCompany, type DemoCompany} from '@servitakt/dev/demo/seedDemoCompany';
+import {
+  seedDemoCompany,
+  type DemoCompany,
+} from '@servitakt/dev/demo/seedDemoCompany';
 import {ROOT_DIRECTORY} from '@servitakt/dev/environment/settings';
 import type {App} from '../support/App';
 
@@ -11,7 +14,9 @@ export async function captureScreen({page}: App, name: string): Promise<void> {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({colorScheme});
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
-    await page.screenshot({path: join(ROOT_DIRECTORY, 'screenshots', `${name}.${colorScheme}.png`)});
+    await page.screenshot({
+      path: join(ROOT_DIRECTORY, 'screenshots', `${name}.${colorScheme}.png`),
+    });
   }
   await page.emulateMedia({colorScheme: 'light'});
 }

@@ -5,7 +5,9 @@ import {captureScreen} from './capture';
 
 test('offline work and a conflict', async ({app, tenant}) => {
   const {t} = app;
-  const ticket = await createTicket(tenant, {title: 'Drucker im Empfang druckt Streifen'});
+  const ticket = await createTicket(tenant, {
+    title: 'Drucker im Empfang druckt Streifen',
+  });
   await app.signInAs(tenant.admin);
   await app.openTab(t('navigation.tickets'));
   await app.getTicketCard(ticket.title).click();
@@ -13,7 +15,9 @@ test('offline work and a conflict', async ({app, tenant}) => {
   await app.pickOption(t('tickets.priority'), t('tickets.priorities.high'));
   await app.tapButton(t('common.back'));
   await app.tapButton(t('tickets.new'));
-  await app.getField(t('records.fields.title')).fill('WLAN im Lager ausleuchten');
+  await app
+    .getField(t('records.fields.title'))
+    .fill('WLAN im Lager ausleuchten');
   await app.tapButton(t('tickets.create'));
   await captureScreen(app, 'offline-ticket');
   await app.tapButton(t('common.back'));
@@ -21,7 +25,10 @@ test('offline work and a conflict', async ({app, tenant}) => {
   await app.tapRow(t('sync.view'));
   await captureScreen(app, 'sync-waiting');
 
-  await tenant.runCommand('updateTicket', buildFieldUpdate(ticket, {priority: 'critical' as const}));
+  await tenant.runCommand(
+    'updateTicket',
+    buildFieldUpdate(ticket, {priority: 'critical' as const}),
+  );
   await app.setOnline(true);
   await expect(app.getButton(t('sync.keepServer'))).toBeVisible();
   await captureScreen(app, 'sync-conflict');
@@ -36,12 +43,18 @@ test('a rejected ticket with a dependent note', async ({app, tenant}) => {
   await expect(app.getText(t('tickets.noOpenTitle'))).toBeVisible();
   await app.setOnline(false);
   await app.tapButton(t('tickets.new'));
-  await app.getField(t('records.fields.title')).fill('WLAN im Lager ausleuchten');
+  await app
+    .getField(t('records.fields.title'))
+    .fill('WLAN im Lager ausleuchten');
   await app.tapButton(t('tickets.create'));
   await app.getField(t('tickets.internalNote')).fill('Leiter mitbringen.');
   await app.tapButton(t('tickets.addNote'));
   await app.tapRow(t('sync.view'));
-  await tenant.changeRecords(async records => records.update('tenants', await records.get('tenants', tenant.id), {isReadOnly: true}));
+  await tenant.changeRecords(async records =>
+    records.update('tenants', await records.get('tenants', tenant.id), {
+      isReadOnly: true,
+    }),
+  );
   await app.setOnline(true);
   await expect(app.getButton(t('common.discard'))).toBeVisible();
   await captureScreen(app, 'sync-rejected');

@@ -19,7 +19,12 @@ test('list and board', async ({app, page}) => {
 
   await app.tapButton(t('tickets.showBoard'));
   await captureScreen(app, 'tickets-board');
-  const title = await page.getByTestId('column-new').getByTestId('ticket-card').nth(1).getByText(/^#/).innerText();
+  const title = await page
+    .getByTestId('column-new')
+    .getByTestId('ticket-card')
+    .nth(1)
+    .getByText(/^#/)
+    .innerText();
   await app.holdCardOver(title, 'inProgress');
   await captureScreen(app, 'tickets-board-drag');
   await page.getByTestId('drop-target-closed').hover({force: true});
@@ -47,7 +52,9 @@ test('detail and form', async ({app, page}) => {
   await app.open('/tickets/new');
   await app.tapButton(t('tickets.create'));
   await captureScreen(app, 'ticket-create-invalid');
-  await app.getField(t('records.fields.title')).fill('Datensicherungswiederherstellung');
+  await app
+    .getField(t('records.fields.title'))
+    .fill('Datensicherungswiederherstellung');
   await app.tapButton(new RegExp(`^${t('customers.customer')}: `));
   await captureScreen(app, 'ticket-customer-picker');
   await app.tapButton(t('customers.create'));

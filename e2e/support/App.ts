@@ -12,17 +12,24 @@ const LONG_PRESS_MS = 450;
 export class App {
   readonly t: TFunction;
 
-  constructor(readonly page: Page, language: Language) {
+  constructor(
+    readonly page: Page,
+    language: Language,
+  ) {
     this.t = createI18n(language).t;
   }
 
   /** The open sheet, or else the whole page. */
   private get topLayer(): Locator {
-    return this.page.locator('[role=dialog], #root:not(:has([role=dialog]))').last();
+    return this.page
+      .locator('[role=dialog], #root:not(:has([role=dialog]))')
+      .last();
   }
 
   private filterVisible(locator: Locator): Locator {
-    return locator.filter({visible: true}).and(this.page.locator(':not([aria-hidden=true] *)'));
+    return locator
+      .filter({visible: true})
+      .and(this.page.locator(':not([aria-hidden=true] *)'));
   }
 
   getText(text: string | RegExp): Locator {
@@ -35,15 +42,22 @@ export class App {
 
   /** A row or tile whose name starts with `title`. */
   getRow(title: string): Locator {
-    return this.topLayer.getByRole('button').filter({has: this.page.getByText(title, {exact: true})}).last();
+    return this.topLayer
+      .getByRole('button')
+      .filter({has: this.page.getByText(title, {exact: true})})
+      .last();
   }
 
   getField(label: string): Locator {
-    return this.filterVisible(this.topLayer.getByLabel(label, {exact: true})).and(this.page.locator('input, textarea')).last();
+    return this.filterVisible(this.topLayer.getByLabel(label, {exact: true}))
+      .and(this.page.locator('input, textarea'))
+      .last();
   }
 
   getTicketCard(title: string): Locator {
-    return this.filterVisible(this.page.getByTestId('ticket-card')).filter({hasText: title});
+    return this.filterVisible(this.page.getByTestId('ticket-card')).filter({
+      hasText: title,
+    });
   }
 
   getToast(text: string | RegExp): Locator {
@@ -61,7 +75,10 @@ export class App {
   /** Opens the picker field `label` and chooses `option`. */
   async pickOption(label: string, option: string): Promise<void> {
     await this.tapButton(new RegExp(`^${label}: `));
-    await this.page.getByRole('dialog').getByText(option, {exact: true}).click();
+    await this.page
+      .getByRole('dialog')
+      .getByText(option, {exact: true})
+      .click();
     await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
@@ -100,7 +117,12 @@ export class App {
   /** Lasts across reloads, like the dev console's switch. */
   async setOnline(isOnline: boolean): Promise<void> {
     await this.page.evaluate(
-      value => window.dispatchEvent(new MessageEvent('message', {data: {type: 'setOnline', isOnline: value}})),
+      value =>
+        window.dispatchEvent(
+          new MessageEvent('message', {
+            data: {type: 'setOnline', isOnline: value},
+          }),
+        ),
       isOnline,
     );
   }
@@ -110,8 +132,12 @@ export class App {
     await this.getTicketCard(title).hover();
     await this.page.mouse.down();
     await this.page.waitForTimeout(LONG_PRESS_MS);
-    const slot = (await this.page.getByTestId(`drop-target-${statusId}`).boundingBox())!;
-    await this.page.mouse.move(slot.x + slot.width / 2, slot.y + 8, {steps: 12});
+    const slot = (await this.page
+      .getByTestId(`drop-target-${statusId}`)
+      .boundingBox())!;
+    await this.page.mouse.move(slot.x + slot.width / 2, slot.y + 8, {
+      steps: 12,
+    });
   }
 
   async dragCardTo(title: string, statusId: string): Promise<void> {

@@ -2,7 +2,11 @@ import {join} from 'node:path';
 import type {PlaywrightTestConfig} from '@playwright/test';
 import {getLaunchOptions} from '@servitakt/dev/environment/chromium';
 import {LOOPBACK_HOST} from '@servitakt/dev/environment/ports';
-import {exportEmulatorVariables, getProfilePorts, ROOT_DIRECTORY} from '@servitakt/dev/environment/settings';
+import {
+  exportEmulatorVariables,
+  getProfilePorts,
+  ROOT_DIRECTORY,
+} from '@servitakt/dev/environment/settings';
 
 /** With `SERVITAKT_USE_DEV=1` the tests use a running `npm run dev` and start nothing. */
 const usesDevServer = process.env.SERVITAKT_USE_DEV === '1';

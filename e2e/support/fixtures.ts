@@ -16,7 +16,11 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
   tenant: async ({locale}, provideFixture) => {
-    await provideFixture(await TestTenant.create({language: locale?.startsWith('de') ? 'de' : 'en'}));
+    await provideFixture(
+      await TestTenant.create({
+        language: locale?.startsWith('de') ? 'de' : 'en',
+      }),
+    );
   },
 });
 

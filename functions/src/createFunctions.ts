@@ -10,13 +10,21 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import type {CloudFunction} from 'firebase-functions';
+import {
+  onDocumentCreated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
 import type {z} from 'zod';
 import {getPasswordSession, getVerifiedSession} from './auth/session';
 import {requestSignInCode, verifySignInCode} from './auth/signIn';
 import {executeCommands} from './commands/executeCommands';
 import type {Dependencies} from './dependencies';
+import {advanceLongJob} from './jobs/longJobs';
 import {scheduledJobs} from './jobs/scheduledJobs';
+import {deliverMail} from './outbox/outbox';
+import {decodeRecord} from './records/firestoreQuery';
 
 const REGION = 'europe-west3';
 
@@ -32,6 +40,7 @@ type CallableName =
 type Functions = Record<CallableName, CallableFunction<unknown, unknown>> & {
   /** A function group: each member deploys as `jobs-<name>`. */
   jobs: Record<string, ScheduleFunction>;
+  triggers: Record<'advanceLongJob' | 'deliverMail', CloudFunction<never>>;
 };
 
 export function createFunctions({
@@ -78,6 +87,32 @@ export function createFunctions({
       codeVerificationSchema,
       verifySignInCode,
     ),
+    triggers: {
+      advanceLongJob: onDocumentWritten(
+        {
+          ...options,
+          document: 'tenants/{tenantId}/longJobs/{jobId}',
+          retry: true,
+        },
+        async ({data}) => {
+          if (data?.after.exists)
+            await advanceLongJob(
+              getDependencies(),
+              decodeRecord<'longJobs'>(data.after),
+            );
+        },
+      ),
+      deliverMail: onDocumentCreated(
+        {...options, document: 'outboxMails/{mailId}'},
+        async ({data}) => {
+          if (data)
+            await deliverMail(
+              getDependencies(),
+              decodeRecord<'outboxMails'>(data),
+            );
+        },
+      ),
+    },
     jobs: Object.fromEntries(
       Object.entries(scheduledJobs).map(([name, job]) => [
         name,

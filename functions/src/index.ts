@@ -13,21 +13,26 @@ const credentialKey = defineSecret('CREDENTIAL_KEY');
 
 initializeApp();
 
-export const {executeCommands, requestSignInCode, verifySignInCode, jobs} =
-  createFunctions({
-    secrets: [smtpUrl, codeHashKey, credentialKey],
-    createDependencies: () => ({
-      firestore: getFirestore(),
-      auth: getAuth(),
-      getNow: Date.now,
-      sendMail: createMailSender({
-        url: smtpUrl.value(),
-        from: mailFrom.value(),
-      }),
-      hostPolicy: publicHostPolicy,
-      secrets: {
-        codeHashKey: codeHashKey.value(),
-        credentialKey: credentialKey.value(),
-      },
+export const {
+  executeCommands,
+  requestSignInCode,
+  verifySignInCode,
+  jobs,
+  triggers,
+} = createFunctions({
+  secrets: [smtpUrl, codeHashKey, credentialKey],
+  createDependencies: () => ({
+    firestore: getFirestore(),
+    auth: getAuth(),
+    getNow: Date.now,
+    sendMail: createMailSender({
+      url: smtpUrl.value(),
+      from: mailFrom.value(),
     }),
-  });
+    hostPolicy: publicHostPolicy,
+    secrets: {
+      codeHashKey: codeHashKey.value(),
+      credentialKey: credentialKey.value(),
+    },
+  }),
+});

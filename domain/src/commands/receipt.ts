@@ -29,6 +29,8 @@ export const commandCollections = {
   commandReceipts: {
     schema: commandReceiptSchema,
     readableBy: 'owner',
+    isUnaudited: true,
+    ttlField: 'expiresAt',
     unindexedFields: ['conflicts'],
   },
 } satisfies Record<string, CollectionDefinition>;

@@ -1,6 +1,7 @@
 import {customerQueries} from '../customers/queries';
 import {mailQueries} from '../mail/queries';
 import {organisationQueries} from '../organisation/queries';
+import {outboxQueries} from '../outbox/queries';
 import {ticketQueries} from '../tickets/queries';
 import {workflowQueries} from '../workflow/queries';
 import type {QueryDefinition} from './queryDefinition';
@@ -10,6 +11,7 @@ export const queryCatalog: QueryDefinition[] = [
   customerQueries,
   mailQueries,
   organisationQueries,
+  outboxQueries,
   ticketQueries,
   workflowQueries,
 ].flatMap(queries => Object.values<QueryDefinition>(queries));

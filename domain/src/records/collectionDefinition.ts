@@ -13,6 +13,10 @@ export interface CollectionDefinition {
   isOwnerWritable?: boolean;
   /** Audit entries record the change without the field values. */
   isSecret?: boolean;
+  /** Holds no business data, so its changes get no audit entry. */
+  isUnaudited?: boolean;
+  /** Firestore deletes a document some time after the instant in this field. */
+  ttlField?: string;
   /** Large or free-form fields that Firestore must not index. */
   unindexedFields?: readonly string[];
 }

@@ -2,8 +2,10 @@ import type {z} from 'zod';
 import {auditCollections} from '../audit/auditEntry';
 import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
+import {jobCollections} from '../jobs/longJob';
 import {mailCollections} from '../mail/collections';
 import {organisationCollections} from '../organisation/collections';
+import {outboxCollections} from '../outbox/outboxMail';
 import {tenantCollections} from '../tenants/collections';
 import {ticketCollections} from '../tickets/collections';
 import {workflowCollections} from '../workflow/workflowStatus';
@@ -13,8 +15,10 @@ const collections = {
   ...auditCollections,
   ...commandCollections,
   ...customerCollections,
+  ...jobCollections,
   ...mailCollections,
   ...organisationCollections,
+  ...outboxCollections,
   ...tenantCollections,
   ...ticketCollections,
   ...workflowCollections,

@@ -7,7 +7,11 @@ import {
   MINUTE_MS,
   type CodeFailure,
 } from '@servitakt/domain';
-import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type {Dependencies} from '../dependencies';
 
 const MAX_FAILED_ATTEMPTS = 5;
@@ -137,12 +141,15 @@ export function issueCode(
   );
 }
 
-/** Invalidates a code whose mail failed, so that the next request sends a new one at once. */
+/** Invalidates a code whose mail failed, so that it neither delays the next request nor counts as sent. */
 export async function discardCode(
   dependencies: Dependencies,
   userId: string,
 ): Promise<void> {
-  await getChallengeReference(dependencies, userId).update({code: null});
+  await getChallengeReference(dependencies, userId).update({
+    code: null,
+    sentCodeCount: FieldValue.increment(-1),
+  });
 }
 
 /** Consumes a correct `code` and returns null. Otherwise counts the attempt and returns the failure. */

@@ -5,7 +5,7 @@ import {
   PROJECT_ID,
 } from '@servitakt/dev/environment/ports';
 import {getRunningPorts} from '@servitakt/dev/environment/settings';
-import type {CapturedMail} from '@servitakt/dev/mail/smtpServer';
+import {fetchMailsTo} from '@servitakt/dev/testing/capturedMail';
 import {buildCommand} from '@servitakt/dev/testing/TestTenant';
 import {buildTicketPayload} from '@servitakt/dev/testing/ticketFactories';
 import type {CodeVerificationResult} from '@servitakt/domain';
@@ -55,11 +55,7 @@ async function callFunction(name: string, input: unknown) {
 }
 
 async function getLastMail() {
-  const response = await fetch(
-    `http://${LOOPBACK_HOST}:${ports.console}/api/mails`,
-  );
-  const mails = (await response.json()) as CapturedMail[];
-  return mails.filter(({recipients}) => recipients.includes(email)).at(-1)!;
+  return (await fetchMailsTo(email)).at(-1)!;
 }
 
 /** Passes the second factor and returns the claims of the resulting session. */

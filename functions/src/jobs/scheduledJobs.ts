@@ -1,6 +1,7 @@
 import type {ScheduleOptions} from 'firebase-functions/scheduler';
 import type {Dependencies} from '../dependencies';
 import {pollMailboxes} from '../mail/pollMailboxes';
+import {deliverDueMails} from '../outbox/outbox';
 
 interface ScheduledJob {
   /** `schedule` is in Europe/Berlin. */
@@ -11,6 +12,10 @@ interface ScheduledJob {
 
 /** Each entry deploys as one scheduled function, and `npm run dev` runs it on a timer. */
 export const scheduledJobs = {
+  deliverDueMails: {
+    options: {schedule: 'every 1 minutes'},
+    run: deliverDueMails,
+  },
   pollMailboxes: {
     options: {schedule: 'every 1 minutes', timeoutSeconds: 120, memory: '2GiB'},
     run: pollMailboxes,

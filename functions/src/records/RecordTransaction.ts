@@ -12,11 +12,12 @@ import {
   type RecordQuery,
 } from '@servitakt/domain';
 import DataLoader from 'dataloader';
-import type {
-  DocumentSnapshot,
-  Firestore,
-  Query,
-  Transaction,
+import {
+  FieldPath,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import {
   buildAuditEntry,
@@ -28,9 +29,6 @@ import type {NumberAllocator} from './NumberAllocator';
 
 /** Audit entries are append-only, and counters change through `allocateNumber`. */
 type WritableCollection = Exclude<CollectionName, 'auditEntries' | 'counters'>;
-
-/** A receipt changes no business data; its command's effects are audited. */
-const UNAUDITED_COLLECTIONS: CollectionName[] = ['commandReceipts'];
 
 interface TransactionSetup {
   firestore: Firestore;
@@ -99,6 +97,19 @@ export class RecordTransaction {
     return this.runQuery<Name>(this.translateQuery(query));
   }
 
+  /** Returns one page of the matches in id order, which needs no composite index. */
+  listById<Name extends CollectionName>(
+    query: RecordQuery<Name>,
+    afterId: string | null,
+  ): Promise<RecordOf<Name>[]> {
+    const page = this.translateQuery({...query, orderBy: []})
+      .orderBy(FieldPath.documentId())
+      .limit(query.pageSize);
+    return this.runQuery<Name>(
+      afterId === null ? page : page.startAfter(afterId),
+    );
+  }
+
   generateId(): string {
     return this.setup.firestore
       .collection(getCollectionPath(this.tenantId, 'auditEntries'))
@@ -155,7 +166,7 @@ export class RecordTransaction {
     for (const change of this.changes.values()) {
       if (!change.before && !change.after) continue;
       this.writeChange(change);
-      if (UNAUDITED_COLLECTIONS.includes(change.collection)) continue;
+      if (collectionDefinitions[change.collection].isUnaudited) continue;
       const id = this.generateId();
       const entry = buildAuditEntry(change, {
         id,

@@ -12,6 +12,9 @@ import type {
   Query,
 } from 'firebase-admin/firestore';
 
+/** The `tenantId` of a query over a top-level collection, whose path has none. */
+export const ALL_TENANTS = '';
+
 /** Translates the filters and the order of `query`. The caller sets the limit. */
 export function buildFirestoreQuery(
   firestore: Firestore,

@@ -7,12 +7,10 @@ import {
   deriveTicketFields,
   getInitialStatus,
   listEditEvents,
-  ticketQueries,
   workflowQueries,
-  type Ticket,
 } from '@servitakt/domain';
 import type {CommandHandler} from '../commands/CommandContext';
-import type {RecordTransaction} from '../records/RecordTransaction';
+import {startLongJob} from '../jobs/longJobs';
 import {mergeTicketUpdate} from './mergeTicketUpdate';
 import {readReferences} from './readReferences';
 import {recordHistory} from './recordHistory';
@@ -38,18 +36,6 @@ const createTicket: CommandHandler<'createTicket'> = async (
   recordHistory(records, ticket, [{type: 'created'}]);
 };
 
-async function rescopeEntries(
-  records: RecordTransaction,
-  {id, customerId, departmentId}: Ticket,
-): Promise<void> {
-  const entries = await records.listAll(
-    buildQuery(ticketQueries.entries, {equals: {ticketId: id}}),
-  );
-  for (const entry of entries) {
-    records.update('ticketEntries', entry, {customerId, departmentId});
-  }
-}
-
 const updateTicket: CommandHandler<'updateTicket'> = async (
   context,
   update,
@@ -64,7 +50,7 @@ const updateTicket: CommandHandler<'updateTicket'> = async (
     deriveTicketFields(fields, references),
   );
   if (after.customerId !== before.customerId)
-    await rescopeEntries(records, after);
+    await startLongJob(records, 'refreshTicketScope', after.id);
   recordHistory(records, after, listEditEvents(before, after));
 };
 

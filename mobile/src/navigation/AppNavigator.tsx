@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {CustomerDetailScreen} from '@app/features/customer-detail';
-import {SettingsScreen} from '@app/features/settings';
+import {ProfileScreen, SettingsScreen} from '@app/features/settings';
 import {SyncScreen} from '@app/features/sync';
 import {
   TicketCreateScreen,
@@ -39,6 +39,7 @@ export function AppNavigator(): ReactElement {
         getId={getRouteId}
       />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
     </Stack.Navigator>
   );

@@ -22,6 +22,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       TicketEdit: 'tickets/:ticketId/edit',
       CustomerDetail: 'customers/:customerId',
       Settings: 'settings',
+      Profile: 'settings/profile',
       Sync: 'sync',
     },
   },

@@ -27,8 +27,15 @@ export type StackRoutes = {
   TicketEdit: {ticketId: string};
   CustomerDetail: {customerId: string};
   Settings: undefined;
+  Profile: undefined;
   Sync: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
+
+export type ParameterlessRoute = {
+  [Name in keyof StackRoutes]: StackRoutes[Name] extends undefined
+    ? Name
+    : never;
+}[keyof StackRoutes];

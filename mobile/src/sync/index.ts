@@ -4,6 +4,7 @@ export {
   useIsPendingSync,
   useQueueEntries,
 } from './hooks/useQueueState';
+export {useOnlineCommand} from './hooks/useOnlineCommand';
 export {useRecord, useRecords} from './hooks/useRecords';
 export {useSearch} from './hooks/useSearch';
 export type {LoadStatus, RecordList} from './hooks/useSource';

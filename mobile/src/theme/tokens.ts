@@ -21,9 +21,11 @@ export const MIN_TOUCH_SIZE = 44;
 /** Bottom padding that lets content scroll clear of the floating button. */
 export const FAB_CLEARANCE = 88;
 
+export const HEADER_BAR_HEIGHT = 52;
+
 export const MOTION_DURATION_MS = 200;
 
-export const fonts = {
+const fonts = {
   regular: 'Cairo_400Regular',
   medium: 'Cairo_500Medium',
   bold: 'Cairo_700Bold',

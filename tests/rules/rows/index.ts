@@ -1,6 +1,7 @@
 import type {Rows} from '../row';
 import {auditRows} from './audit';
 import {authRows} from './auth';
+import {backgroundRows} from './background';
 import {commandRows} from './commands';
 import {customerRows} from './customers';
 import {mailRows} from './mail';
@@ -12,6 +13,7 @@ import {workflowRows} from './workflow';
 export const rowsByCollection: Rows = {
   ...auditRows,
   ...authRows,
+  ...backgroundRows,
   ...commandRows,
   ...customerRows,
   ...mailRows,

@@ -66,7 +66,7 @@ export function TextField<Values extends FieldValues, Output>({
           {...inputProps}
           ref={ref}
           aria-label={label}
-          value={(value as string | null) ?? ''}
+          value={value ?? ''}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

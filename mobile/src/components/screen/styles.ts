@@ -1,9 +1,14 @@
-import {createStyles, FAB_CLEARANCE, space} from '@app/theme';
+import {
+  createStyles,
+  HEADER_BAR_HEIGHT,
+  FAB_CLEARANCE,
+  space,
+} from '@app/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   bar: {
-    minHeight: 52,
+    minHeight: HEADER_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 5,

@@ -6,7 +6,7 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import {space} from '@app/theme';
+import {HEADER_BAR_HEIGHT} from '@app/theme';
 import {IconTile} from '../icon-tile';
 import {Text} from '../text';
 import {Touchable} from '../touchable';
@@ -42,5 +42,5 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const {top} = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + space.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_BAR_HEIGHT} />;
 }

@@ -1,9 +1,5 @@
 import {
-  commandDefinitions,
   FailureError,
-  findAuthorizationFailure,
-  getEntitlement,
-  parseCommandPayload,
   type CollectionName,
   type CommandType,
   type PayloadOf,
@@ -12,11 +8,10 @@ import {
 } from '@servitakt/domain';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@app/components/toast-host/showToast';
-import {describeFailure} from '@app/i18n/describeFailure';
-import {useAccount} from '@app/providers/AccountContext';
 import type {PendingChange} from '../pendingChange';
 import type {NewEntry} from '../queueEntry';
 import {useSyncClient} from '../SyncContext';
+import {useCommandCheck} from './useCommandCheck';
 
 interface Prediction {
   /** Names the record on the Sync screen. */
@@ -44,42 +39,26 @@ interface Submitter {
 export function useSubmit(): Submitter {
   const {t} = useTranslation();
   const {queue} = useSyncClient();
-  const {user, tenant} = useAccount();
+  const {checkCommand, reportFailure} = useCommandCheck();
 
   async function appendEntry(buildEntry: () => NewEntry): Promise<boolean> {
     try {
       await queue.append(buildEntry());
       return true;
     } catch (error) {
-      showToast(
-        'error',
-        error instanceof FailureError
-          ? describeFailure(t, error.failure)
-          : t('sync.storageFailed'),
-      );
+      if (error instanceof FailureError) reportFailure(error.failure);
+      else showToast('error', t('sync.storageFailed'));
       return false;
     }
   }
 
   return {
     submitCommand: (type, payload, {label, predict}) =>
-      appendEntry(() => {
-        const failure = findAuthorizationFailure(
-          commandDefinitions[type],
-          user.role,
-          getEntitlement(tenant, Date.now()),
-        );
-        if (failure) throw new FailureError(failure);
-        return {
-          label,
-          write: {
-            kind: 'command',
-            type,
-            payload: parseCommandPayload(type, payload),
-          },
-          changes: predict(),
-        };
-      }),
+      appendEntry(() => ({
+        label,
+        write: {kind: 'command', type, payload: checkCommand(type, payload)},
+        changes: predict(),
+      })),
     submitOwnRecord: (collection, record, label) =>
       appendEntry(() => ({
         label,

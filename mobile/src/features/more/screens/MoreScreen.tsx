@@ -31,7 +31,7 @@ export function MoreScreen(): ReactElement {
             leading={<Avatar name={user.name} size={48} />}
             title={user.name}
             subtitle={`${t(`common.roles.${user.role}`)} · ${tenant.name}`}
-            onPress={() => navigation.navigate('Settings')}
+            onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
         <Section title={t('more.work')}>

@@ -1,55 +1,46 @@
-import {displayPreferencesSchema} from '@servitakt/domain';
+import {hasPermission} from '@servitakt/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '@app/components/field';
-import {RowGroup, ValueRow} from '@app/components/list-row';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow, RowGroup} from '@app/components/list-row';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {Section} from '@app/components/section';
-import {SegmentedControl} from '@app/components/segmented-control';
-import {useAccount} from '@app/providers/AccountContext';
-import {useDisplayStore} from '@app/store/display.store';
+import type {ScreenProps} from '@app/navigation/routes';
+import {useCurrentUser} from '@app/providers/AccountContext';
 import {SignOutButton} from '../components/sign-out-button';
-import {useSavePreferences} from '../hooks/usePreferences';
+import {SETTINGS_GROUPS, SETTINGS_LINKS} from '../settingsLinks';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation();
-  const {user, tenant} = useAccount();
-  const {language, theme} = useDisplayStore();
-  const savePreferences = useSavePreferences();
+  const {role} = useCurrentUser();
+  const links = SETTINGS_LINKS.filter(
+    ({permission}) => !permission || hasPermission(role, permission),
+  );
 
   return (
     <Screen title={t('settings.title')}>
       <ScrollBody>
-        <Section title={t('settings.display')}>
-          <Field label={t('records.fields.language')}>
-            <SegmentedControl
-              options={displayPreferencesSchema.shape.language.options.map(
-                value => ({value, label: t(`common.languages.${value}`)}),
-              )}
-              value={language}
-              onChange={value => savePreferences({language: value})}
-            />
-          </Field>
-          <Field label={t('records.fields.theme')}>
-            <SegmentedControl
-              options={displayPreferencesSchema.shape.theme.options.map(
-                value => ({value, label: t(`settings.themes.${value}`)}),
-              )}
-              value={theme}
-              onChange={value => savePreferences({theme: value})}
-            />
-          </Field>
-        </Section>
-        <Section title={t('settings.account')}>
-          <RowGroup>
-            <ValueRow label={t('common.name')}>{user.name}</ValueRow>
-            <ValueRow label={t('common.email')}>{user.email}</ValueRow>
-            <ValueRow label={t('settings.role')}>
-              {t(`common.roles.${user.role}`)}
-            </ValueRow>
-            <ValueRow label={t('settings.company')}>{tenant.name}</ValueRow>
-          </RowGroup>
-        </Section>
+        {SETTINGS_GROUPS.filter(group =>
+          links.some(link => link.group === group),
+        ).map(group => (
+          <Section key={group} title={t(`settings.groups.${group}`)}>
+            <RowGroup>
+              {links
+                .filter(link => link.group === group)
+                .map(({route, icon, tone, titleKey, hintKey}) => (
+                  <ListRow
+                    key={route}
+                    leading={<IconTile icon={icon} tone={tone} />}
+                    title={t(titleKey)}
+                    subtitle={t(hintKey)}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ))}
+            </RowGroup>
+          </Section>
+        ))}
         <SignOutButton />
       </ScrollBody>
     </Screen>

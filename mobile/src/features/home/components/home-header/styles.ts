@@ -1,4 +1,4 @@
-import {createStyles, radius, space} from '@app/theme';
+import {createStyles, HEADER_BAR_HEIGHT, radius, space} from '@app/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   header: {
@@ -7,7 +7,7 @@ export const useStyles = createStyles(({colors}) => ({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  bar: {minHeight: 52, gap: 6},
+  bar: {minHeight: HEADER_BAR_HEIGHT, gap: 6},
   brand: {flex: 1},
   tiles: {marginTop: space.sm},
   tile: {

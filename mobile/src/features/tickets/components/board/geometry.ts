@@ -3,11 +3,6 @@ export interface Point {
   y: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 export const BOARD_PADDING = 16;
 export const COLUMN_GAP = 10;
 const NEXT_COLUMN_VISIBLE_WIDTH = 74;
@@ -39,7 +34,9 @@ export function splitIntoRows<Target>(targets: readonly Target[]): Target[][] {
   );
 }
 
-export interface BoardLayout<Target> extends Size {
+export interface BoardLayout<Target> {
+  width: number;
+  height: number;
   scrollX: number;
   columns: readonly Target[];
   barTargets: readonly Target[];

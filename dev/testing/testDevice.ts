@@ -1,0 +1,35 @@
+import {randomUUID} from 'node:crypto';
+import type {Device} from '@servitakt/mobile/src/device/device';
+
+export interface TestDevice extends Device {
+  setConnected: (isConnected: boolean) => void;
+  openedUrls: string[];
+}
+
+/** A phone for Jest: English, and connected until a test says otherwise. */
+export function createTestDevice(): TestDevice {
+  const connectionListeners = new Set<(isConnected: boolean) => void>();
+  const openedUrls: string[] = [];
+  let isConnected = true;
+
+  return {
+    openedUrls,
+    setConnected: value => {
+      isConnected = value;
+      for (const listener of connectionListeners) listener(value);
+    },
+    generateId: () => randomUUID(),
+    getLanguage: () => 'en',
+    watchConnection: listener => {
+      connectionListeners.add(listener);
+      listener(isConnected);
+      return () => connectionListeners.delete(listener);
+    },
+    interceptBackButton: () => () => undefined,
+    playHaptic: () => undefined,
+    openUrl: url => {
+      openedUrls.push(url);
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import {buildQuery, ticketQueries} from '@servitakt/domain';
+import {defineJobStep} from '../jobs/jobStep';
+
+/** Copies a ticket's customer and department to the records that belong to it. */
+export const refreshTicketScopeSteps = [
+  defineJobStep(
+    ticketId => buildQuery(ticketQueries.entries, {equals: {ticketId}}),
+    async (records, entry, ticketId) => {
+      const {customerId, departmentId} = await records.get('tickets', ticketId);
+      records.update('ticketEntries', entry, {customerId, departmentId});
+    },
+  ),
+];

@@ -1,4 +1,5 @@
 export * from './department';
+export * from './departmentTree';
 export * from './preferences';
 export * from './queries';
 export * from './user';

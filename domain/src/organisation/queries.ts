@@ -6,4 +6,9 @@ export const organisationQueries = {
     equalityFields: ['active'],
     orderBy: [{field: 'name', direction: 'asc'}],
   }),
+  departments: defineQuery({
+    collection: 'departments',
+    equalityFields: [],
+    orderBy: [{field: 'name', direction: 'asc'}],
+  }),
 };

@@ -7,6 +7,7 @@ import failures from './failures.json';
 import home from './home.json';
 import more from './more.json';
 import navigation from './navigation.json';
+import organisation from './organisation.json';
 import records from './records.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -24,6 +25,7 @@ export const de = {
   home,
   more,
   navigation,
+  organisation,
   records,
   settings,
   sync,

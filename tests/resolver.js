@@ -2,7 +2,7 @@ const resolveWorklets = require('react-native-worklets/jest/resolver');
 
 // Worklets compiled from these packages' CommonJS builds capture the whole
 // react-native module. Metro uses their "react-native" field.
-const sourceEntryPackages = ['@gorhom/bottom-sheet'];
+const sourceEntryPackages = ['@gorhom/bottom-sheet', 'react-native-sortables'];
 
 // The react-native builds of these packages need XMLHttpRequest, which Jest lacks.
 const nodeBuildPattern =

@@ -100,6 +100,39 @@ service cloud.firestore {
         allow read: if isOwner(resource.data);
       }
 
+      // The read mark and the settings are in every plan and stay writable while read-only.
+      match /notifications/{notificationId} {
+        allow read: if isOwner(resource.data) && isInVisibleDepartment();
+        allow update: if isOwner(resource.data)
+          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isRead'])
+          && request.resource.data.isRead == true;
+      }
+
+      match /notificationSettings/{userId} {
+        function isChoiceMap(choices) {
+          return choices.keys().hasOnly([
+              'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded', 'trialEnding', 'trialEnded'
+            ])
+            && choices.values().hasOnly([true, false]);
+        }
+
+        function isValid(data) {
+          return data.keys().hasOnly(['id', 'tenantId', 'ownerId', 'createdAt', 'updatedAt', 'device', 'mail', 'allReadAt'])
+            && data.id == userId
+            && data.ownerId == userId
+            && data.tenantId == tenantId
+            && data.createdAt is timestamp
+            && data.updatedAt is timestamp
+            && data.get('allReadAt', request.time) is timestamp
+            && isChoiceMap(data.device)
+            && isChoiceMap(data.mail);
+        }
+
+        allow get: if isMember() && userId == request.auth.uid;
+        allow list: if isOwner(resource.data);
+        allow create, update: if isOwner(request.resource.data) && isValid(request.resource.data);
+      }
+
       // Preferences are in every plan and stay writable while read-only.
       match /preferences/{userId} {
         function isValid(data) {

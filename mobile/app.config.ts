@@ -48,6 +48,10 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     ['expo-localization', {supportedLocales: ['de', 'en']}],
+    [
+      'expo-notifications',
+      {icon: './assets/adaptive-icon-monochrome.png', color: NAVY},
+    ],
     ['expo-secure-store', {faceIDPermission: false}],
     [
       'expo-splash-screen',

@@ -12,6 +12,7 @@ import type {CapturedMail} from '../mail/smtpServer';
 import {createInboxRoutes} from './inboxRoutes';
 import {MAIL_PRESETS} from './mailPresets';
 import {createPasswordResetRoutes} from './passwordResetRoutes';
+import {createPlanRoutes} from './planRoutes';
 
 interface ConsoleSetup {
   ports: Ports;
@@ -50,6 +51,7 @@ export async function startConsoleServer({
   });
   app.use('/api/inbox', createInboxRoutes(ports.imap));
   app.use('/api/password-resets', createPasswordResetRoutes(ports.auth));
+  app.use('/api/plan', createPlanRoutes());
   app.use(sendError);
   await once(app.listen(ports.console, LOOPBACK_HOST), 'listening');
 }

@@ -1,3 +1,4 @@
+import {DEFAULT_LIST_PRICES} from '@servitakt/domain';
 import type {Dependencies} from '@servitakt/functions/src/dependencies';
 import {createMailSender} from '@servitakt/functions/src/integrations/smtp/mailSender';
 import {publicHostPolicy} from '@servitakt/functions/src/mail/hostGuard';
@@ -23,6 +24,10 @@ export function createDevDependencies(): Dependencies {
       ...publicHostPolicy,
       allowedRanges: ['loopback'],
       requiresStartTls: false,
+    },
+    operator: {
+      email: 'operator@servitakt.example',
+      listPrices: DEFAULT_LIST_PRICES,
     },
     secrets: {
       codeHashKey: 'development-code-hash-key',

@@ -3,6 +3,7 @@ import {createDevDependencies} from './createDevDependencies';
 
 export const {
   executeCommands,
+  getListPrices,
   requestSignInCode,
   verifySignInCode,
   jobs,

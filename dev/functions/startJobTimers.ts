@@ -8,6 +8,7 @@ import {createDevDependencies} from './createDevDependencies';
 
 const INTERVAL_MS_BY_JOB: Record<JobName, number> = {
   deliverDueMails: 30_000,
+  expireTrials: 60_000,
   pollMailboxes: 2000,
 };
 

@@ -1,4 +1,6 @@
 import type {Device} from '@servitakt/mobile/src/device/device';
+import {browserNotifications} from './browserNotifications';
+import {browserPermissions} from './browserPermissions';
 
 const OFFLINE_STORAGE_KEY = 'preview:isOffline';
 
@@ -35,6 +37,8 @@ function listenTo<Type extends keyof WindowEventMap>(
 }
 
 export const browserDevice: Device = {
+  ...browserNotifications,
+  ...browserPermissions,
   generateId: () => crypto.randomUUID(),
   getLanguage: () => (navigator.language.startsWith('de') ? 'de' : 'en'),
   watchConnection: listener => {

@@ -1,6 +1,9 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {LOOPBACK_HOST} from '../environment/ports';
 import {getRunningPorts} from '../environment/settings';
 import type {CapturedMail} from '../mail/smtpServer';
+
+const MAIL_POLL_INTERVAL_MS = 100;
 
 /** Returns the mail that the server has sent to `recipient`, oldest first. */
 export async function fetchMailsTo(recipient: string): Promise<CapturedMail[]> {
@@ -19,4 +22,13 @@ export async function fetchSignInCode(recipient: string): Promise<string> {
   if (!code)
     throw new Error(`No sign-in code was mailed to recipient=${recipient}`);
   return code;
+}
+
+/** Returns the newest mail to `recipient`, once the outbox has delivered one. */
+export async function waitForMailTo(recipient: string): Promise<CapturedMail> {
+  for (;;) {
+    const mail = (await fetchMailsTo(recipient)).at(-1);
+    if (mail) return mail;
+    await sleep(MAIL_POLL_INTERVAL_MS);
+  }
 }

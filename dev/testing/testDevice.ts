@@ -26,6 +26,12 @@ export function createTestDevice(): TestDevice {
       return () => connectionListeners.delete(listener);
     },
     interceptBackButton: () => () => undefined,
+    getPermissionStatus: () => Promise.resolve('granted'),
+    requestPermission: () => Promise.resolve('granted'),
+    openSystemSettings: () => Promise.resolve(),
+    showNotification: () => Promise.resolve(),
+    dismissNotifications: () => Promise.resolve(),
+    watchNotificationTaps: () => () => undefined,
     playHaptic: () => undefined,
     openUrl: url => {
       openedUrls.push(url);

@@ -16,7 +16,7 @@ import {
   onDocumentWritten,
 } from 'firebase-functions/firestore';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {getPasswordSession, getVerifiedSession} from './auth/session';
 import {requestSignInCode, verifySignInCode} from './auth/signIn';
 import {executeCommands} from './commands/executeCommands';
@@ -35,7 +35,10 @@ interface FunctionsSetup {
 }
 
 type CallableName =
-  'executeCommands' | 'requestSignInCode' | 'verifySignInCode';
+  | 'executeCommands'
+  | 'getListPrices'
+  | 'requestSignInCode'
+  | 'verifySignInCode';
 
 type Functions = Record<CallableName, CallableFunction<unknown, unknown>> & {
   /** A function group: each member deploys as `jobs-<name>`. */
@@ -76,6 +79,9 @@ export function createFunctions({
       getVerifiedSession,
       commandBatchSchema,
       executeCommands,
+    ),
+    getListPrices: createCallable(getVerifiedSession, z.null(), ({operator}) =>
+      Promise.resolve(operator.listPrices),
     ),
     requestSignInCode: createCallable(
       getPasswordSession,

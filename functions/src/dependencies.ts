@@ -1,3 +1,4 @@
+import type {ListPrices} from '@servitakt/domain';
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {MailSender} from './integrations/smtp/mailSender';
@@ -12,6 +13,8 @@ export interface Dependencies {
   sendMail: MailSender;
   /** Which of the mail servers that tenants name may be contacted. */
   hostPolicy: HostPolicy;
+  /** Whoever runs this deployment. `email` receives the plan requests. */
+  operator: {email: string; listPrices: ListPrices};
   secrets: {
     /** HMAC key of the stored sign-in codes. */
     codeHashKey: string;

@@ -1,12 +1,23 @@
+import {DEFAULT_LIST_PRICES} from '@servitakt/domain';
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
-import {defineSecret, defineString} from 'firebase-functions/params';
+import {defineInt, defineSecret, defineString} from 'firebase-functions/params';
 import {createFunctions} from './createFunctions';
 import {createMailSender} from './integrations/smtp/mailSender';
 import {publicHostPolicy} from './mail/hostGuard';
 
 const mailFrom = defineString('MAIL_FROM');
+const operatorEmail = defineString('OPERATOR_EMAIL');
+const essentialPrice = defineInt('PRICE_ESSENTIAL_CENTS', {
+  default: DEFAULT_LIST_PRICES.essential,
+});
+const proPrice = defineInt('PRICE_PRO_CENTS', {
+  default: DEFAULT_LIST_PRICES.pro,
+});
+const premiumPrice = defineInt('PRICE_PREMIUM_CENTS', {
+  default: DEFAULT_LIST_PRICES.premium,
+});
 const smtpUrl = defineSecret('SMTP_URL');
 const codeHashKey = defineSecret('CODE_HASH_KEY');
 const credentialKey = defineSecret('CREDENTIAL_KEY');
@@ -15,6 +26,7 @@ initializeApp();
 
 export const {
   executeCommands,
+  getListPrices,
   requestSignInCode,
   verifySignInCode,
   jobs,
@@ -30,6 +42,14 @@ export const {
       from: mailFrom.value(),
     }),
     hostPolicy: publicHostPolicy,
+    operator: {
+      email: operatorEmail.value(),
+      listPrices: {
+        essential: essentialPrice.value(),
+        pro: proPrice.value(),
+        premium: premiumPrice.value(),
+      },
+    },
     secrets: {
       codeHashKey: codeHashKey.value(),
       credentialKey: credentialKey.value(),

@@ -26,20 +26,22 @@ export function getExpectedOutcomes(access: Access, actor: Actor): Outcomes {
   const needsScopeFilter =
     isPersonal ||
     (access.isDepartmentScoped && user.visibleDepartmentIds !== null);
-  const isInScope = isPersonal
-    ? isOwner
-    : !access.isDepartmentScoped || canSeeDepartment(user, DEPARTMENT_ID);
+  const isInScope =
+    (!isPersonal || isOwner) &&
+    (!access.isDepartmentScoped || canSeeDepartment(user, DEPARTMENT_ID));
 
   const canRead = canReadCollection(access, actor);
   // A top-level collection spans tenants, so no client lists it.
   const canList = canRead && !access.isTopLevel;
   const canWrite = isMember && isOwner && access.isOwnerWritable;
+  const canUpdate =
+    isMember && isOwner && (access.isOwnerWritable ?? access.isOwnerUpdatable);
   return {
     get: getOutcome(canRead && isInScope),
     scopedList: canList && !isInScope ? 'filtered' : getOutcome(canList),
     unscopedList: getOutcome(canList && !needsScopeFilter),
     create: getOutcome(canWrite),
-    update: getOutcome(canWrite),
+    update: getOutcome(canUpdate),
     delete: 'denied',
   };
 }

@@ -3,7 +3,11 @@ import type {Actor} from './actors';
 
 export type Access = Pick<
   (typeof collectionDefinitions)[CollectionName],
-  'readableBy' | 'isTopLevel' | 'isDepartmentScoped' | 'isOwnerWritable'
+  | 'readableBy'
+  | 'isTopLevel'
+  | 'isDepartmentScoped'
+  | 'isOwnerWritable'
+  | 'isOwnerUpdatable'
 >;
 
 /** One collection in the rules matrix. */

@@ -82,6 +82,17 @@
           </form>
         </section>
         <section>
+          <h2>Demo company’s plan</h2>
+          <div id="plans" class="presets" role="group" aria-label="Plans">
+            <button data-remaining-days="14">Start trial</button>
+            <button data-remaining-days="2">2 days left</button>
+            <button data-remaining-days="0">End trial</button>
+            <button data-plan="essential">Essential</button>
+            <button data-plan="pro">Pro</button>
+            <button data-plan="premium">Premium</button>
+          </div>
+        </section>
+        <section>
           <h2>From a terminal</h2>
           <div class="row">
             <code id="curl-command" class="grow"></code

@@ -4,6 +4,7 @@ import {setUpMailForm} from './mailForm.js';
 import {requestJson, showToast} from './page.js';
 import {refreshPasswordResets} from './passwordResets.js';
 import {setUpPhone} from './phone.js';
+import {setUpPlanButtons} from './plans.js';
 
 const REFRESH_INTERVAL_MS = 700;
 
@@ -27,4 +28,5 @@ const setup = await requestJson('/api/setup');
 setUpPhone(setup.previewOrigin);
 renderLogins(setup.logins, setup.password);
 setUpMailForm(setup.mailboxAddress, setup.mailPresets);
+setUpPlanButtons();
 await refreshRepeatedly();

@@ -24,6 +24,7 @@ const rolesByPermission = {
   addContacts: STAFF,
   manageCustomers: MANAGERS,
   manageMailboxes: ADMINS,
+  choosePlan: ADMINS,
   readAuditLog: ADMINS,
 } satisfies Record<string, readonly Role[]>;
 

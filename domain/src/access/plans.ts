@@ -2,7 +2,10 @@ import {z} from 'zod';
 
 export const planSchema = z.enum(['trial', 'essential', 'pro', 'premium']);
 export type Plan = z.infer<typeof planSchema>;
-export type PaidPlan = Exclude<Plan, 'trial'>;
+
+/** In ascending order of scope. */
+export const paidPlanSchema = planSchema.exclude(['trial']);
+export type PaidPlan = z.infer<typeof paidPlanSchema>;
 
 export const TRIAL_DAYS = 14;
 
@@ -48,6 +51,13 @@ export type Module = keyof typeof minimumPlanByModule;
 
 export function getMinimumPlan(module: Module): PaidPlan {
   return minimumPlanByModule[module];
+}
+
+/** Returns the modules that `plan` has and no smaller plan has. */
+export function listAddedModules(plan: PaidPlan): Module[] {
+  return (Object.keys(minimumPlanByModule) as Module[]).filter(
+    module => getMinimumPlan(module) === plan,
+  );
 }
 
 export function isModuleInPlan(plan: Plan, module: Module): boolean {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {customerCommands} from '../customers/commands';
 import {mailCommands} from '../mail/commands';
+import {planCommands} from '../plans/commands';
 import {idSchema, instantSchema} from '../records/fields';
 import {ticketCommands} from '../tickets/commands';
 import type {CommandDefinition} from './commandDefinition';
@@ -12,6 +13,7 @@ export const MAX_COMMAND_AGE_DAYS = 90;
 const commands = {
   ...customerCommands,
   ...mailCommands,
+  ...planCommands,
   ...ticketCommands,
 };
 

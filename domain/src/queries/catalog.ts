@@ -1,7 +1,9 @@
 import {customerQueries} from '../customers/queries';
 import {mailQueries} from '../mail/queries';
+import {notificationQueries} from '../notifications/queries';
 import {organisationQueries} from '../organisation/queries';
 import {outboxQueries} from '../outbox/queries';
+import {planQueries} from '../plans/queries';
 import {ticketQueries} from '../tickets/queries';
 import {workflowQueries} from '../workflow/queries';
 import type {QueryDefinition} from './queryDefinition';
@@ -10,8 +12,10 @@ import type {QueryDefinition} from './queryDefinition';
 export const queryCatalog: QueryDefinition[] = [
   customerQueries,
   mailQueries,
+  notificationQueries,
   organisationQueries,
   outboxQueries,
+  planQueries,
   ticketQueries,
   workflowQueries,
 ].flatMap(queries => Object.values<QueryDefinition>(queries));

@@ -13,19 +13,18 @@ export function getScopeFilters(
   reader: Reader,
 ): Filter[] {
   const {readableBy, isDepartmentScoped} = collectionDefinitions[collection];
+  const filters: Filter[] = [];
   if (readableBy === 'owner') {
-    return [{field: 'ownerId', operator: '==', value: reader.id}];
+    filters.push({field: 'ownerId', operator: '==', value: reader.id});
   }
   if (isDepartmentScoped && reader.visibleDepartmentIds) {
-    return [
-      {
-        field: 'departmentId',
-        operator: 'in',
-        value: reader.visibleDepartmentIds,
-      },
-    ];
+    filters.push({
+      field: 'departmentId',
+      operator: 'in',
+      value: reader.visibleDepartmentIds,
+    });
   }
-  return [];
+  return filters;
 }
 
 /** Rules do not filter, so every client query passes through this function. */

@@ -11,6 +11,8 @@ export interface CollectionDefinition {
   isDepartmentScoped?: boolean;
   /** The owner writes the document directly. Every other write is a server write. */
   isOwnerWritable?: boolean;
+  /** The server creates the document, and the owner may change the fields that the rules name. */
+  isOwnerUpdatable?: boolean;
   /** Audit entries record the change without the field values. */
   isSecret?: boolean;
   /** Holds no business data, so its changes get no audit entry. */

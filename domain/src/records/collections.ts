@@ -4,6 +4,7 @@ import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
 import {jobCollections} from '../jobs/longJob';
 import {mailCollections} from '../mail/collections';
+import {notificationCollections} from '../notifications/collections';
 import {organisationCollections} from '../organisation/collections';
 import {outboxCollections} from '../outbox/outboxMail';
 import {tenantCollections} from '../tenants/collections';
@@ -17,6 +18,7 @@ const collections = {
   ...customerCollections,
   ...jobCollections,
   ...mailCollections,
+  ...notificationCollections,
   ...organisationCollections,
   ...outboxCollections,
   ...tenantCollections,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {planSchema} from '../access/plans';
+import {paidPlanSchema, planSchema} from '../access/plans';
 import {
   idSchema,
   instantSchema,
@@ -38,6 +38,9 @@ export const tenantSchema = recordSchema.extend({
   plan: planSchema,
   trialEndsAt: instantSchema,
   isReadOnly: z.boolean(),
+  isTrialReminderSent: z.boolean(),
+  /** The plan that an admin has asked for, until the operator applies one. */
+  requestedPlan: paidPlanSchema.nullable(),
   billingMode: z.enum(['wholesale', 'direct']),
 });
 export type Tenant = z.infer<typeof tenantSchema>;

@@ -31,6 +31,7 @@ export class CommandContext {
     readonly tenant: Tenant,
     /** Secrets only: a handler runs inside a transaction and calls no outside service. */
     readonly secrets: Dependencies['secrets'],
+    readonly operator: Dependencies['operator'],
   ) {}
 
   /** Reads a record that the payload refers to. One outside the caller's scope counts as missing. */

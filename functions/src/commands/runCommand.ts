@@ -72,6 +72,7 @@ export function runCommand(
         caller,
         tenant,
         dependencies.secrets,
+        dependencies.operator,
       );
       await runHandler(
         context,

@@ -2,6 +2,7 @@ import type {ScheduleOptions} from 'firebase-functions/scheduler';
 import type {Dependencies} from '../dependencies';
 import {pollMailboxes} from '../mail/pollMailboxes';
 import {deliverDueMails} from '../outbox/outbox';
+import {expireTrials} from '../plans/expireTrials';
 
 interface ScheduledJob {
   /** `schedule` is in Europe/Berlin. */
@@ -15,6 +16,10 @@ export const scheduledJobs = {
   deliverDueMails: {
     options: {schedule: 'every 1 minutes'},
     run: deliverDueMails,
+  },
+  expireTrials: {
+    options: {schedule: 'every 15 minutes'},
+    run: expireTrials,
   },
   pollMailboxes: {
     options: {schedule: 'every 1 minutes', timeoutSeconds: 120, memory: '2GiB'},

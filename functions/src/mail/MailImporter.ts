@@ -12,6 +12,7 @@ import {
   type Ticket,
   type WorkflowStatus,
 } from '@servitakt/domain';
+import {notifyOfMail} from '../notifications/ticketNotifications';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import type {IncomingMail} from './incomingMail';
 import {buildTicketTitle, prependProblemNotice} from './mailTexts';
@@ -112,6 +113,7 @@ export class MailImporter {
     if (ticket.isClosed && senderKind === 'customer' && !mail.isAutomatic) {
       this.reopenTicket(ticket);
     }
+    await notifyOfMail(this.records, ticket, mail, senderKind === 'customer');
     return {outcome: 'attached', ticketId: ticket.id, entryId};
   }
 

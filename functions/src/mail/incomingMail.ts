@@ -31,5 +31,6 @@ export interface IncomingMail {
   isAutomatic: boolean;
   /** A bounce or a read receipt. */
   isReport: boolean;
+  isBounce: boolean;
   problem: MailProblem | null;
 }

@@ -50,6 +50,13 @@ function isReport(mail: ParsedMail): boolean {
   return getHeaderValue(mail, 'content-type').startsWith('multipart/report');
 }
 
+function isBounce(mail: ParsedMail): boolean {
+  return (
+    isReport(mail) &&
+    getHeaderValue(mail, 'content-type').includes('delivery-status')
+  );
+}
+
 function isAutomatic(mail: ParsedMail): boolean {
   return (
     isReport(mail) ||
@@ -81,5 +88,6 @@ export function readMailHeaders(mail: ParsedMail): MailHeaders {
     subject: normalizeLine(mail.subject ?? '', MAX_HEADER_LENGTH),
     isAutomatic: isAutomatic(mail),
     isReport: isReport(mail),
+    isBounce: isBounce(mail),
   };
 }

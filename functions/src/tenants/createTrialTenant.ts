@@ -45,6 +45,8 @@ export function createTrialTenant(
         plan: 'trial',
         trialEndsAt: records.now + TRIAL_DAYS * DAY_MS,
         isReadOnly: false,
+        isTrialReminderSent: false,
+        requestedPlan: null,
         billingMode: 'direct',
       });
       for (const status of buildDefaultWorkflow(language)) {

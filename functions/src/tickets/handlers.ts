@@ -11,6 +11,11 @@ import {
 } from '@servitakt/domain';
 import type {CommandHandler} from '../commands/CommandContext';
 import {startLongJob} from '../jobs/longJobs';
+import {
+  notifyAssignee,
+  notifyOfAssignment,
+  prefetchAssignee,
+} from '../notifications/ticketNotifications';
 import {mergeTicketUpdate} from './mergeTicketUpdate';
 import {readReferences} from './readReferences';
 import {recordHistory} from './recordHistory';
@@ -24,6 +29,7 @@ const createTicket: CommandHandler<'createTicket'> = async (
     readReferences(context, payload, null),
     records.listAll(buildQuery(workflowQueries.statuses)),
     records.allocateNumber('tickets'),
+    prefetchAssignee(records, payload.assigneeId),
   ]);
   const ticket = records.create(
     'tickets',
@@ -34,6 +40,7 @@ const createTicket: CommandHandler<'createTicket'> = async (
     ),
   );
   recordHistory(records, ticket, [{type: 'created'}]);
+  await notifyOfAssignment(records, ticket);
 };
 
 const updateTicket: CommandHandler<'updateTicket'> = async (
@@ -52,6 +59,8 @@ const updateTicket: CommandHandler<'updateTicket'> = async (
   if (after.customerId !== before.customerId)
     await startLongJob(records, 'refreshTicketScope', after.id);
   recordHistory(records, after, listEditEvents(before, after));
+  if (after.assigneeId !== before.assigneeId)
+    await notifyOfAssignment(records, after);
 };
 
 const changeTicketStatus: CommandHandler<'changeTicketStatus'> = async (
@@ -82,6 +91,10 @@ const addTicketNote: CommandHandler<'addTicketNote'> = async (
     'ticketEntries',
     buildNoteEntry({id, ticket, author: context.caller}, body),
   );
+  await notifyAssignee(context.records, ticket, {
+    kind: 'noteAdded',
+    authorName: context.caller.name,
+  });
 };
 
 export const ticketHandlers = {

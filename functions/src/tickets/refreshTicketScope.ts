@@ -1,5 +1,6 @@
 import {buildQuery, ticketQueries} from '@servitakt/domain';
 import {defineJobStep} from '../jobs/jobStep';
+import {ticketNotificationsStep} from '../notifications/scopeSteps';
 
 /** Copies a ticket's customer and department to the records that belong to it. */
 export const refreshTicketScopeSteps = [
@@ -10,4 +11,5 @@ export const refreshTicketScopeSteps = [
       records.update('ticketEntries', entry, {customerId, departmentId});
     },
   ),
+  ticketNotificationsStep,
 ];

@@ -5,6 +5,8 @@ import {openURL} from 'expo-linking';
 import {getLocales} from 'expo-localization';
 import {BackHandler} from 'react-native';
 import type {Device} from './device';
+import {nativeNotifications} from './nativeNotifications';
+import {nativePermissions} from './nativePermissions';
 
 // NetInfo would otherwise poll a Google host. Firestore reports whether the server is reachable.
 NetInfo.configure({reachabilityShouldRun: () => false});
@@ -17,6 +19,8 @@ const HAPTIC_EFFECTS = {
 };
 
 export const nativeDevice: Device = {
+  ...nativeNotifications,
+  ...nativePermissions,
   generateId: () => randomUUID(),
   getLanguage: () => (getLocales()[0].languageCode === 'de' ? 'de' : 'en'),
   // `isConnected` is null while unknown, which must not block requests.

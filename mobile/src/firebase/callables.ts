@@ -5,6 +5,7 @@ import type {
   CodeVerificationResult,
   Command,
   CommandBatchResult,
+  ListPrices,
 } from '@servitakt/domain';
 import {
   httpsCallable,
@@ -15,6 +16,7 @@ import {limitDuration} from './requestError';
 
 interface Callables {
   executeCommands: {input: {commands: Command[]}; output: CommandBatchResult};
+  getListPrices: {input: null; output: ListPrices};
   requestSignInCode: {input: CodeRequest; output: CodeRequestResult};
   verifySignInCode: {input: CodeVerification; output: CodeVerificationResult};
 }

@@ -129,7 +129,7 @@ export class RecordGateway {
     return {count, sum};
   }
 
-  /** Only for collections that are `isOwnerWritable`. */
+  /** Only for collections that are `isOwnerWritable` or `isOwnerUpdatable`. */
   writeOwnRecord(
     collection: CollectionName,
     id: string,

@@ -1,6 +1,11 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {CustomerDetailScreen} from '@app/features/customer-detail';
+import {
+  NotificationSettingsScreen,
+  NotificationsScreen,
+} from '@app/features/notifications';
+import {PlanScreen} from '@app/features/plans';
 import {ProfileScreen, SettingsScreen} from '@app/features/settings';
 import {SyncScreen} from '@app/features/sync';
 import {
@@ -38,6 +43,12 @@ export function AppNavigator(): ReactElement {
         component={CustomerDetailScreen}
         getId={getRouteId}
       />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+      <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {AuthNavigator} from '@app/features/auth';
+import {PlanPromptHost} from '@app/features/plans';
 import {AccountProvider} from '@app/providers/AccountProvider';
 import {SyncProvider} from '@app/providers/SyncProvider';
 import {useSessionStore} from '@app/store/session.store';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
           <PortalProvider>
             <AppNavigator />
             <BackgroundTasks />
+            <PlanPromptHost />
           </PortalProvider>
         </NavigationContainer>
       </AccountProvider>

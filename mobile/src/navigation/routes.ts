@@ -26,6 +26,9 @@ export type StackRoutes = {
   TicketCreate: {customerId?: string} | undefined;
   TicketEdit: {ticketId: string};
   CustomerDetail: {customerId: string};
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Plan: undefined;
   Settings: undefined;
   Profile: undefined;
   Sync: undefined;

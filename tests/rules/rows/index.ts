@@ -5,6 +5,7 @@ import {backgroundRows} from './background';
 import {commandRows} from './commands';
 import {customerRows} from './customers';
 import {mailRows} from './mail';
+import {notificationRows} from './notifications';
 import {organisationRows} from './organisation';
 import {tenantRows} from './tenants';
 import {ticketRows} from './tickets';
@@ -17,6 +18,7 @@ export const rowsByCollection: Rows = {
   ...commandRows,
   ...customerRows,
   ...mailRows,
+  ...notificationRows,
   ...organisationRows,
   ...tenantRows,
   ...ticketRows,

@@ -1,11 +1,13 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
+import {useEntitlement} from '@app/hooks/useEntitlement';
+import {showPlanPrompt} from '@app/store/planPrompt.store';
 import {useTheme} from '@app/theme';
 import {Touchable} from '../touchable';
 import {useStyles} from './styles';
 
-/** The gold "+" above the tab bar. */
+/** The gold "+" above the tab bar. While read-only it opens the plan prompt instead. */
 export function Fab({
   label,
   onPress,
@@ -15,8 +17,12 @@ export function Fab({
 }): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
+  const {isReadOnly} = useEntitlement();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={isReadOnly ? () => showPlanPrompt({kind: 'readOnly'}) : onPress}
+      style={styles.button}>
       <LinearGradient
         colors={colors.accentGradient}
         start={{x: 0, y: 0}}

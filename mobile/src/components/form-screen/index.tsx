@@ -11,8 +11,10 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useIsFormBlocked} from '@app/hooks/useEntitlement';
 import {BottomBar} from '../bottom-bar';
 import {Button} from '../button';
+import {PlanPromptScreen} from '../plan-prompt';
 import {Screen} from '../screen';
 import {DiscardSheet} from '../sheet/DiscardSheet';
 import {styles} from './styles';
@@ -24,6 +26,8 @@ interface Props<Input extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   saveLabel?: string;
+  /** Otherwise the plan prompt replaces the form while the tenant is read-only. */
+  isAllowedWhileReadOnly?: boolean;
   /** Resolves to whether the values were saved. If not, the form stays open with its input. */
   onSave: (values: Output) => Promise<boolean>;
   /** Goes back by default. */
@@ -36,6 +40,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   title,
   form,
   saveLabel,
+  isAllowedWhileReadOnly = false,
   onSave,
   onSaved,
   children,
@@ -43,6 +48,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
+  const isBlocked = useIsFormBlocked(isAllowedWhileReadOnly);
   const isSaved = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -60,6 +66,8 @@ export function FormScreen<Input extends FieldValues, Output>({
     else navigation.goBack();
   }
 
+  if (isBlocked)
+    return <PlanPromptScreen failure={{kind: 'readOnly'}} title={title} />;
   return (
     <Screen title={title}>
       <KeyboardAwareScrollView

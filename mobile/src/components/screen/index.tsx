@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import House from 'lucide-react-native/icons/house';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {use, type ReactElement, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {HeaderSurface} from '../header-surface';
@@ -10,6 +10,7 @@ import {KeyboardSpacer} from '../keyboard-spacer';
 import {SyncStrip} from '../sync-strip';
 import {Text} from '../text';
 import {useStyles} from './styles';
+import {TabActionsContext} from './TabActionsContext';
 
 interface Props {
   title: string;
@@ -31,6 +32,7 @@ export function Screen({
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const tabActions = use(TabActionsContext);
   return (
     <View style={styles.screen}>
       <HeaderSurface>
@@ -57,6 +59,7 @@ export function Screen({
             {title}
           </Text>
           {actions}
+          {isTab && tabActions}
         </View>
         {headerContent && (
           <View style={styles.headerContent}>{headerContent}</View>

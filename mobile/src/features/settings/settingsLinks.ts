@@ -1,6 +1,8 @@
 import type {Permission} from '@servitakt/domain';
 import type {ParseKeys} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import Gem from 'lucide-react-native/icons/gem';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ParameterlessRoute} from '@app/navigation/routes';
 import type {Tone} from '@app/theme';
@@ -31,5 +33,21 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     tone: 'info',
     titleKey: 'settings.profile',
     hintKey: 'settings.profileHint',
+  },
+  {
+    group: 'personal',
+    route: 'NotificationSettings',
+    icon: Bell,
+    tone: 'warning',
+    titleKey: 'notifications.title',
+    hintKey: 'notifications.settingsHint',
+  },
+  {
+    group: 'company',
+    route: 'Plan',
+    icon: Gem,
+    tone: 'progress',
+    titleKey: 'plans.title',
+    hintKey: 'plans.settingsHint',
   },
 ];

@@ -2,12 +2,15 @@ import auth from './auth.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import customers from './customers.json';
+import devicePermissions from './devicePermissions.json';
 import errors from './errors.json';
 import failures from './failures.json';
 import home from './home.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import organisation from './organisation.json';
+import notifications from './notifications.json';
+import plans from './plans.json';
 import records from './records.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -21,12 +24,15 @@ export const en: typeof de = {
   calendar,
   common,
   customers,
+  devicePermissions,
   errors,
   failures,
   home,
   more,
   navigation,
   organisation,
+  notifications,
+  plans,
   records,
   settings,
   sync,

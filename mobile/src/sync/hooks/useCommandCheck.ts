@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '@app/components/toast-host/showToast';
 import {describeFailure} from '@app/i18n/describeFailure';
 import {useAccount} from '@app/providers/AccountContext';
+import {showPlanPrompt} from '@app/store/planPrompt.store';
 
 interface CommandCheck {
   /** Applies the server's role, plan and schema checks. Returns the parsed payload or throws `FailureError`. */
@@ -35,6 +36,10 @@ export function useCommandCheck(): CommandCheck {
       if (failure) throw new FailureError(failure);
       return parseCommandPayload(type, payload);
     },
-    reportFailure: failure => showToast('error', describeFailure(t, failure)),
+    reportFailure: failure => {
+      if (failure.kind === 'readOnly' || failure.kind === 'planRequired')
+        showPlanPrompt(failure);
+      else showToast('error', describeFailure(t, failure));
+    },
   };
 }

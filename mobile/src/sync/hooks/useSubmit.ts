@@ -27,11 +27,12 @@ interface Submitter {
     payload: PayloadOf<Type>,
     prediction: Prediction,
   ) => Promise<boolean>;
-  /** Writes a personal document directly, without a command. */
+  /** Writes a personal document directly, without a command: `changedFields`, or else all of `record`. */
   submitOwnRecord: <Name extends CollectionName>(
     collection: Name,
     record: RecordOf<Name> & RecordMetadata,
     label: string,
+    changedFields?: Partial<RecordOf<Name>>,
   ) => Promise<boolean>;
 }
 
@@ -59,16 +60,18 @@ export function useSubmit(): Submitter {
         write: {kind: 'command', type, payload: checkCommand(type, payload)},
         changes: predict(),
       })),
-    submitOwnRecord: (collection, record, label) =>
+    submitOwnRecord: (collection, record, label, changedFields = record) =>
       appendEntry(() => ({
         label,
         write: {
           kind: 'ownRecord',
           collection,
           recordId: record.id,
-          fields: record,
+          fields: changedFields,
         },
-        changes: [{collection, record, changedFields: record}],
+        changes: [
+          {collection, record: {...record, ...changedFields}, changedFields},
+        ],
       })),
   };
 }

@@ -8,6 +8,7 @@ import {EmptyState} from '@app/components/empty-state';
 import {Fab} from '@app/components/fab';
 import {Section} from '@app/components/section';
 import {SyncStrip} from '@app/components/sync-strip';
+import {TrialCard} from '@app/features/plans';
 import {buildAssignedTicketsQuery, TicketList} from '@app/features/tickets';
 import {useToggle} from '@app/hooks/useToggle';
 import {useCurrentUser} from '@app/providers/AccountContext';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactElement {
         tickets={tickets}
         header={
           <>
+            <TrialCard />
             <SetupChecklist />
             <Section
               title={t('home.upNext')}

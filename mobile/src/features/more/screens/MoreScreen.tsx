@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
+import Timer from 'lucide-react-native/icons/timer';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '@app/components/avatar';
@@ -11,6 +13,7 @@ import {Screen, ScrollBody} from '@app/components/screen';
 import {Section} from '@app/components/section';
 import {Tile, TileGrid} from '@app/components/tile-grid';
 import {ALL_CUSTOMERS_QUERY} from '@app/features/customers';
+import {ModuleTile} from '@app/features/plans';
 import {OPEN_TICKETS_QUERY} from '@app/features/tickets';
 import {useAccount} from '@app/providers/AccountContext';
 import {formatCount, useQueueEntries, useTotals} from '@app/sync';
@@ -49,6 +52,21 @@ export function MoreScreen(): ReactElement {
               label={t('navigation.customers')}
               caption={t('more.totalCount', {total: formatCount(customers)})}
               onPress={() => navigation.navigate('Tabs', {screen: 'Customers'})}
+            />
+            <ModuleTile
+              module="calendar"
+              icon={CalendarDays}
+              tone="progress"
+              label={t('navigation.calendar')}
+              caption={t('more.calendarCaption')}
+              onPress={() => navigation.navigate('Tabs', {screen: 'Calendar'})}
+            />
+            <Tile
+              icon={Timer}
+              tone="warning"
+              label={t('navigation.time')}
+              caption={t('more.timeCaption')}
+              onPress={() => navigation.navigate('Tabs', {screen: 'Time'})}
             />
           </TileGrid>
         </Section>

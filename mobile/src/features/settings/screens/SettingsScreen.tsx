@@ -5,6 +5,7 @@ import {IconTile} from '@app/components/icon-tile';
 import {ListRow, RowGroup} from '@app/components/list-row';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {Section} from '@app/components/section';
+import {TrialCard} from '@app/features/plans';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useCurrentUser} from '@app/providers/AccountContext';
 import {SignOutButton} from '../components/sign-out-button';
@@ -22,6 +23,7 @@ export function SettingsScreen({
   return (
     <Screen title={t('settings.title')}>
       <ScrollBody>
+        <TrialCard />
         {SETTINGS_GROUPS.filter(group =>
           links.some(link => link.group === group),
         ).map(group => (

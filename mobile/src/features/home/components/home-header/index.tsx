@@ -7,6 +7,7 @@ import {Logo} from '@app/components/logo';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
 import {Touchable} from '@app/components/touchable';
+import {NotificationBell} from '@app/features/notifications';
 import {
   buildAssignedTicketsQuery,
   buildTicketsQuery,
@@ -87,6 +88,7 @@ export function HomeHeader(): ReactElement {
           style={styles.brand}>
           {t('common.appName')}
         </Text>
+        <NotificationBell />
       </Row>
       <View>
         <Text

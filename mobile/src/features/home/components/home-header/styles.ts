@@ -7,7 +7,7 @@ export const useStyles = createStyles(({colors}) => ({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  bar: {minHeight: HEADER_BAR_HEIGHT, gap: 6},
+  bar: {minHeight: HEADER_BAR_HEIGHT, gap: 6, marginRight: -11},
   brand: {flex: 1},
   tiles: {marginTop: space.sm},
   tile: {

@@ -15,6 +15,8 @@ const COLLECTION_BY_FIELD = {
 /** The translation group that names each value of an enum field. */
 const GROUP_BY_FIELD: Record<string, string> = {
   language: 'common.languages',
+  plan: 'common.plans',
+  requestedPlan: 'common.plans',
   priority: 'tickets.priorities',
   theme: 'settings.themes',
   type: 'customers.types',

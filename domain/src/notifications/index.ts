@@ -1,0 +1,3 @@
+export * from './notification';
+export * from './queries';
+export * from './settings';

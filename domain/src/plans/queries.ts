@@ -1,0 +1,37 @@
+import {hasPermission, roleSchema} from '../access/permissions';
+import {
+  buildQuery,
+  defineQuery,
+  type RecordQuery,
+} from '../queries/queryDefinition';
+
+const MAX_PLAN_ADMIN_COUNT = 10;
+
+export const planQueries = {
+  tenantsByTrialEnd: defineQuery({
+    collection: 'tenants',
+    equalityFields: ['plan', 'isTrialReminderSent'],
+    hasRange: true,
+    orderBy: [{field: 'trialEndsAt', direction: 'asc'}],
+  }),
+  usersByRole: defineQuery({
+    collection: 'users',
+    equalityFields: ['active', 'role'],
+    orderBy: [{field: 'name', direction: 'asc'}],
+  }),
+};
+
+/** Matches the active users who may choose a plan. */
+export function buildPlanAdminsQuery(): RecordQuery<'users'> {
+  const query = buildQuery(planQueries.usersByRole, {
+    equals: {active: true},
+    pageSize: MAX_PLAN_ADMIN_COUNT,
+  });
+  const roles = roleSchema.options.filter(role =>
+    hasPermission(role, 'choosePlan'),
+  );
+  return {
+    ...query,
+    filters: [...query.filters, {field: 'role', operator: 'in', value: roles}],
+  };
+}

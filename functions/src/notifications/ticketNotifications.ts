@@ -1,0 +1,60 @@
+import type {Ticket} from '@servitakt/domain';
+import type {IncomingMail} from '../mail/incomingMail';
+import type {RecordTransaction} from '../records/RecordTransaction';
+import {notifyUsers, readRecipient} from './notifyUsers';
+
+type TicketEvent =
+  | {kind: 'ticketAssigned'; authorName: string | null}
+  | {kind: 'customerReplied' | 'noteAdded'; authorName: string}
+  | {kind: 'mailBounced'};
+
+/** Does nothing for an unassigned ticket, or if the assignee caused `event`. */
+export async function notifyAssignee(
+  records: RecordTransaction,
+  {id, number, title, assigneeId, customerId, departmentId}: Ticket,
+  event: TicketEvent,
+): Promise<void> {
+  if (assigneeId === null) return;
+  await notifyUsers(records, [assigneeId], {
+    ticketId: id,
+    customerId,
+    departmentId,
+    content: {...event, ticketNumber: number, ticketTitle: title},
+  });
+}
+
+/** Starts the reads of `notifyAssignee`, so that they share a round trip with the handler's. */
+export async function prefetchAssignee(
+  records: RecordTransaction,
+  assigneeId: string | null,
+): Promise<void> {
+  if (assigneeId !== null && assigneeId !== records.actor?.id)
+    await readRecipient(records, assigneeId);
+}
+
+export function notifyOfAssignment(
+  records: RecordTransaction,
+  ticket: Ticket,
+): Promise<void> {
+  return notifyAssignee(records, ticket, {
+    kind: 'ticketAssigned',
+    authorName: records.actor?.name ?? null,
+  });
+}
+
+/** Auto-replies, read receipts and mail from staff or unverified senders notify nobody. */
+export async function notifyOfMail(
+  records: RecordTransaction,
+  ticket: Ticket,
+  mail: IncomingMail,
+  isFromCustomer: boolean,
+): Promise<void> {
+  if (mail.isBounce) {
+    await notifyAssignee(records, ticket, {kind: 'mailBounced'});
+  } else if (isFromCustomer && !mail.isAutomatic) {
+    await notifyAssignee(records, ticket, {
+      kind: 'customerReplied',
+      authorName: mail.fromName ?? mail.from,
+    });
+  }
+}

@@ -1,0 +1,48 @@
+import {getTicketLabel, type NotificationContent} from '@servitakt/domain';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@app/i18n/useFormat';
+
+interface Description {
+  title: string;
+  body: string;
+}
+
+export function useDescribeNotification(): (
+  content: NotificationContent,
+) => Description {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  return content => {
+    switch (content.kind) {
+      case 'ticketAssigned':
+      case 'customerReplied':
+      case 'noteAdded':
+        return {
+          title:
+            content.authorName === null
+              ? t('notifications.titles.autoAssigned')
+              : t(`notifications.titles.${content.kind}`, {
+                  name: content.authorName,
+                }),
+          body: getTicketLabel(content),
+        };
+      case 'mailBounced':
+        return {
+          title: t('notifications.titles.mailBounced'),
+          body: getTicketLabel(content),
+        };
+      case 'trialEnding':
+        return {
+          title: t('notifications.titles.trialEnding', {
+            date: formatDate(content.trialEndsAt),
+          }),
+          body: t('notifications.choosePlan'),
+        };
+      case 'trialEnded':
+        return {
+          title: t('plans.trialEnded'),
+          body: t('notifications.choosePlan'),
+        };
+    }
+  };
+}

@@ -1,0 +1,17 @@
+import {getEntitlement, type Entitlement} from '@servitakt/domain';
+import {useState} from 'react';
+import {useAccount} from '@app/providers/AccountContext';
+import {useNow} from './useNow';
+
+/** Follows the clock, so a trial ends on time even if the expiry job is late. */
+export function useEntitlement(): Entitlement {
+  return getEntitlement(useAccount().tenant, useNow());
+}
+
+/** A form that was open before the tenant became read-only is not blocked, so it keeps its input. */
+export function useIsFormBlocked(isAllowedWhileReadOnly: boolean): boolean {
+  const {isReadOnly} = useEntitlement();
+  const [wasWritable, setWasWritable] = useState(!isReadOnly);
+  if (!isReadOnly && !wasWritable) setWasWritable(true);
+  return !wasWritable && !isAllowedWhileReadOnly;
+}

@@ -22,6 +22,8 @@ export const browserPermissions: Pick<
     localStorage.setItem(getStorageKey(permission), 'granted');
     return Promise.resolve('granted');
   },
-  openSystemSettings: () =>
-    Promise.resolve(console.info('Opened the system settings')),
+  openSystemSettings: () => {
+    console.info('Opened the system settings');
+    return Promise.resolve();
+  },
 };

@@ -23,7 +23,7 @@ async function runApplyPlan(): Promise<void> {
   console.log(`${name} now has plan=${plan}`);
 }
 
-runApplyPlan().catch((error: Error) => {
-  console.error(error.message);
+runApplyPlan().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

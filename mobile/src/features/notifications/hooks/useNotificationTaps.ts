@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDependencies} from '@app/providers/DependenciesContext';
 import {useRecord} from '@app/sync';
 import {SUMMARY_ALERT_ID} from './useDeviceAlerts';
@@ -10,20 +10,23 @@ export function useNotificationTaps(): void {
   const {device} = useDependencies();
   const navigation = useNavigation();
   const {openNotification} = useNotificationActions();
-  const [tappedId, setTappedId] = useState<string | null>(null);
+  // Each tap is a new object, so a second tap on the same id counts.
+  const [tap, setTap] = useState<{id: string} | null>(null);
+  const handledTap = useRef(tap);
   const {record, status} = useRecord(
     'notifications',
-    tappedId === SUMMARY_ALERT_ID ? null : tappedId,
+    tap && tap.id !== SUMMARY_ALERT_ID ? tap.id : null,
   );
 
-  useEffect(() => device.watchNotificationTaps(setTappedId), [device]);
+  useEffect(() => device.watchNotificationTaps(id => setTap({id})), [device]);
 
   const openTapped = useEffectEvent(() => {
     if (record) openNotification(record);
     else navigation.navigate('Notifications');
-    setTappedId(null);
   });
   useEffect(() => {
-    if (tappedId !== null && status !== 'loading') openTapped();
-  }, [tappedId, status]);
+    if (tap === handledTap.current || status === 'loading') return;
+    handledTap.current = tap;
+    openTapped();
+  }, [tap, status]);
 }

@@ -74,6 +74,11 @@ service cloud.firestore {
         allow list: if canListScoped();
       }
 
+      match /customerEvents/{eventId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
       match /tickets/{ticketId} {
         allow get: if canGetScoped();
         allow list: if canListScoped();

@@ -1,6 +1,7 @@
 import type {Contact, Customer} from '@servitakt/domain';
 import {createContact, createCustomer} from '../testing/customerFactories';
 import type {TestTenant} from '../testing/TestTenant';
+import {CUSTOMER_DETAILS} from './customerDetails';
 
 /** The phone numbers are in Hamburg's range for fiction, 040 66969 000 to 999. */
 const CUSTOMERS = [
@@ -10,9 +11,15 @@ const CUSTOMERS = [
     phone: '040 66969 100',
     mailDomain: 'kanzlei-berger.example',
     contacts: [
-      {name: 'Petra Hansen', localPart: 'empfang', phone: '040 66969 101'},
+      {
+        name: 'Petra Hansen',
+        jobTitle: 'Empfang',
+        localPart: 'empfang',
+        phone: '040 66969 101',
+      },
       {
         name: 'Dr. Thomas Berger',
+        jobTitle: 'Partner',
         localPart: 't.berger',
         phone: '040 66969 110',
       },
@@ -24,8 +31,18 @@ const CUSTOMERS = [
     phone: '040 66969 200',
     mailDomain: 'autohaus-nord.example',
     contacts: [
-      {name: 'Katrin Möller', localPart: 'verkauf', phone: '040 66969 210'},
-      {name: 'Uwe Brandt', localPart: 'werkstatt', phone: '040 66969 220'},
+      {
+        name: 'Katrin Möller',
+        jobTitle: 'Verkaufsleitung',
+        localPart: 'verkauf',
+        phone: '040 66969 210',
+      },
+      {
+        name: 'Uwe Brandt',
+        jobTitle: 'Werkstattmeister',
+        localPart: 'werkstatt',
+        phone: '040 66969 220',
+      },
     ],
   },
   {
@@ -34,8 +51,18 @@ const CUSTOMERS = [
     phone: '040 66969 300',
     mailDomain: 'spedition-elbe.example',
     contacts: [
-      {name: 'Olaf Jansen', localPart: 'o.jansen', phone: '040 66969 310'},
-      {name: 'Mira Kowalski', localPart: 'disposition', phone: '040 66969 320'},
+      {
+        name: 'Olaf Jansen',
+        jobTitle: 'Geschäftsführung',
+        localPart: 'o.jansen',
+        phone: '040 66969 310',
+      },
+      {
+        name: 'Mira Kowalski',
+        jobTitle: 'Disposition',
+        localPart: 'disposition',
+        phone: '040 66969 320',
+      },
     ],
   },
   {
@@ -44,8 +71,18 @@ const CUSTOMERS = [
     phone: '040 66969 400',
     mailDomain: 'praxis-am-markt.example',
     contacts: [
-      {name: 'Dr. Leyla Aydin', localPart: 'l.aydin', phone: '040 66969 410'},
-      {name: 'Nina Schröder', localPart: 'anmeldung', phone: '040 66969 401'},
+      {
+        name: 'Dr. Leyla Aydin',
+        jobTitle: 'Praxisinhaberin',
+        localPart: 'l.aydin',
+        phone: '040 66969 410',
+      },
+      {
+        name: 'Nina Schröder',
+        jobTitle: 'Anmeldung',
+        localPart: 'anmeldung',
+        phone: '040 66969 401',
+      },
     ],
   },
   {
@@ -56,6 +93,7 @@ const CUSTOMERS = [
     contacts: [
       {
         name: 'Birgit Lindemann',
+        jobTitle: 'Steuerberaterin',
         localPart: 'b.lindemann',
         phone: '040 66969 510',
       },
@@ -67,7 +105,12 @@ const CUSTOMERS = [
     phone: '040 66969 600',
     mailDomain: 'hotel-alsterblick.example',
     contacts: [
-      {name: 'Felix Wagner', localPart: 'rezeption', phone: '040 66969 601'},
+      {
+        name: 'Felix Wagner',
+        jobTitle: 'Rezeption',
+        localPart: 'rezeption',
+        phone: '040 66969 601',
+      },
     ],
   },
   {
@@ -76,7 +119,12 @@ const CUSTOMERS = [
     phone: '040 66969 700',
     mailDomain: 'tischlerei-voss.example',
     contacts: [
-      {name: 'Henning Voß', localPart: 'buero', phone: '040 66969 701'},
+      {
+        name: 'Henning Voß',
+        jobTitle: 'Inhaber',
+        localPart: 'buero',
+        phone: '040 66969 701',
+      },
     ],
   },
   {
@@ -85,7 +133,12 @@ const CUSTOMERS = [
     phone: '040 66969 900',
     mailDomain: 'hanse-distribution.example',
     contacts: [
-      {name: 'Carsten Reimers', localPart: 'vertrieb', phone: '040 66969 910'},
+      {
+        name: 'Carsten Reimers',
+        jobTitle: 'Vertrieb',
+        localPart: 'vertrieb',
+        phone: '040 66969 910',
+      },
     ],
   },
 ] as const;
@@ -106,12 +159,15 @@ export async function seedCustomers(
   for (const {contacts, mailDomain, ...fields} of CUSTOMERS) {
     const customer = await createCustomer(tenant, {
       ...fields,
+      email: `info@${mailDomain}`,
       mailDomains: [mailDomain],
+      ...CUSTOMER_DETAILS[fields.name],
     });
     seeded.customers[fields.name] = customer;
-    for (const {name, localPart, phone} of contacts) {
+    for (const {name, jobTitle, localPart, phone} of contacts) {
       seeded.contacts[name] = await createContact(tenant, customer.id, {
         name,
+        jobTitle,
         phone,
         email: `${localPart}@${mailDomain}`,
       });

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
-  NO_DEPARTMENT,
+  BLANK_CONTACT_FIELDS,
+  BLANK_CUSTOMER_FIELDS,
   type Contact,
   type Customer,
   type PayloadOf,
@@ -14,12 +15,9 @@ export function buildCustomerPayload(
   fields: Partial<CustomerPayload> = {},
 ): CustomerPayload {
   return {
+    ...BLANK_CUSTOMER_FIELDS,
     id: randomUUID(),
-    type: 'customer',
     name: 'Kanzlei Berger',
-    phone: null,
-    mailDomains: [],
-    departmentId: NO_DEPARTMENT,
     ...fields,
   };
 }
@@ -38,11 +36,10 @@ export function buildContactPayload(
   fields: Partial<ContactPayload> = {},
 ): ContactPayload {
   return {
+    ...BLANK_CONTACT_FIELDS,
     id: randomUUID(),
     customerId,
     name: 'Empfang',
-    email: null,
-    phone: null,
     ...fields,
   };
 }

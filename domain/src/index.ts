@@ -4,6 +4,7 @@ export * from './auth/signIn';
 export * from './calendar/calendarDay';
 export * from './commands';
 export * from './customers';
+export * from './history';
 export * from './jobs/longJob';
 export * from './mail';
 export * from './notifications';

@@ -4,6 +4,7 @@ import type {PaidPlan} from '../access/plans';
 export type Rule =
   | 'assigneeUnavailable'
   | 'contactOfOtherCustomer'
+  | 'customerNumberInUse'
   | 'mailboxAddressInUse'
   | 'mailDomainInUse';
 

@@ -7,6 +7,7 @@ export const customerCollections = {
     schema: customerSchema,
     readableBy: 'readCustomers',
     isDepartmentScoped: true,
+    unindexedFields: ['sites', 'additionalPhones'],
   },
   contacts: {
     schema: contactSchema,

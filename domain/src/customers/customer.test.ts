@@ -1,20 +1,19 @@
-import {mailDomainSchema} from './customer';
+import {customerFieldsSchema} from './customer';
+
+const {vatId: vatIdSchema} = customerFieldsSchema.shape;
 
 test.each([
-  ['kanzlei.example', 'kanzlei.example'],
-  [' Kanzlei.EXAMPLE ', 'kanzlei.example'],
-  ['@kanzlei.example', 'kanzlei.example'],
-  ['anna@mail.kanzlei.example', 'mail.kanzlei.example'],
-  ['www.kanzlei.example', 'kanzlei.example'],
-  ['https://www.kanzlei.example/kontakt', 'kanzlei.example'],
-  ['müller-bau.example', 'müller-bau.example'],
-])('mailDomainSchema reads %s as %s', (input, expectedDomain) => {
-  expect(mailDomainSchema.parse(input)).toBe(expectedDomain);
+  ['de 123 456 789', 'DE123456789'],
+  ['ATU12345678', 'ATU12345678'],
+  ['CHE-123.456.789', 'CHE123456789'],
+  [' ', null],
+])('the VAT id %j is stored as %j', (input, expectedVatId) => {
+  expect(vatIdSchema.parse(input)).toBe(expectedVatId);
 });
 
-test.each(['', '@', 'kanzlei', 'kanzlei..example', 'kanzlei berger.example'])(
-  'mailDomainSchema rejects %j',
+test.each(['DE12345678', '123456789', 'unknown'])(
+  'the VAT id %j is rejected',
   input => {
-    expect(mailDomainSchema.safeParse(input).success).toBe(false);
+    expect(vatIdSchema.safeParse(input).success).toBe(false);
   },
 );

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {
   allowBlank,
-  DOMAIN_PATTERN,
+  emailSchema,
   idSchema,
   nameSchema,
   NO_DEPARTMENT,
@@ -11,56 +11,92 @@ import {
   type Draft,
 } from '../records/fields';
 import {buildSearchTokens, foldText} from '../search/searchTokens';
+import {mailDomainSchema} from './mailDomain';
+import {siteSchema} from './site';
 
-/** Customer numbers start at 10001, inside the DATEV debtor range. */
+/** Allocated customer numbers start at 10001, inside the DATEV debtor range. */
 export const CUSTOMER_NUMBER_OFFSET = 10_000;
 
-/** Accepts `example.com`, `@example.com`, `name@example.com` and `https://www.example.com/path`. */
-export const mailDomainSchema = z
+/** The maximum length of each of a customer's lists: sites, phone numbers and mail domains. */
+export const MAX_CUSTOMER_LIST_LENGTH = 20;
+
+export const customerNumberSchema = z.number().int().min(1).max(999_999_999);
+
+/** A German id has nine digits. Of other countries only the general form is checked. */
+const customerVatIdSchema = z
   .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .transform(input =>
-    getMailDomain(input.replace(/^(https?:\/\/)?(www\.)?|\/.*$/g, '')),
-  )
-  .pipe(z.string().regex(DOMAIN_PATTERN));
+  .overwrite(vatId => vatId.replace(/[\s.-]/g, '').toUpperCase())
+  .regex(/^(DE\d{9}|(?!DE)[A-Z]{2}(?=.*\d)[A-Z\d]{2,14})$/);
+
+const labelledPhoneSchema = z.object({
+  label: allowBlank(nameSchema),
+  phone: phoneSchema,
+});
+export type LabelledPhone = z.infer<typeof labelledPhoneSchema>;
 
 export const customerFieldsSchema = z.object({
   type: z.enum(['customer', 'supplier']),
+  /** Null until the server has allocated the next free number. */
+  number: customerNumberSchema.nullable(),
   name: nameSchema,
+  vatId: allowBlank(customerVatIdSchema),
+  email: allowBlank(emailSchema),
   phone: allowBlank(phoneSchema),
+  additionalPhones: z.array(labelledPhoneSchema).max(MAX_CUSTOMER_LIST_LENGTH),
   /** Mail from these domains belongs to the customer. */
-  mailDomains: z.array(mailDomainSchema).max(20),
+  mailDomains: z.array(mailDomainSchema).max(MAX_CUSTOMER_LIST_LENGTH),
+  /** The first site is the main address. */
+  sites: z.array(siteSchema).max(MAX_CUSTOMER_LIST_LENGTH),
   departmentId: idSchema,
 });
 export type CustomerFields = z.infer<typeof customerFieldsSchema>;
 
+export const BLANK_CUSTOMER_FIELDS: CustomerFields = {
+  type: 'customer',
+  number: null,
+  name: '',
+  vatId: null,
+  email: null,
+  phone: null,
+  additionalPhones: [],
+  mailDomains: [],
+  sites: [],
+  departmentId: NO_DEPARTMENT,
+};
+
 export const customerSchema = recordSchema.extend({
   ...customerFieldsSchema.shape,
-  /** Null while the creating command waits on the phone. */
-  number: z.number().int().nullable(),
+  // A stored domain stays valid when the free-mail list grows.
+  mailDomains: z.array(z.string()),
+  isArchived: z.boolean(),
   sortName: z.string(),
   searchTokens: z.array(z.string()),
 });
 export type Customer = z.infer<typeof customerSchema>;
 
-export function getMailDomain(address: string): string {
-  return address.slice(address.lastIndexOf('@') + 1);
+export function deriveCustomerFields({
+  number,
+  name,
+  vatId,
+  mailDomains,
+  sites,
+}: CustomerFields): Pick<Customer, 'sortName' | 'searchTokens'> {
+  return {
+    sortName: foldText(name),
+    searchTokens: buildSearchTokens([
+      number,
+      vatId,
+      name,
+      ...mailDomains,
+      ...sites.map(({city}) => city),
+    ]),
+  };
 }
 
 export function buildCustomer(
-  fields: CustomerFields & Pick<Customer, 'id' | 'number'>,
+  fields: CustomerFields & {id: string},
 ): Draft<Customer> {
-  return {
-    ...fields,
-    sortName: foldText(fields.name),
-    searchTokens: buildSearchTokens([
-      fields.number,
-      fields.name,
-      ...fields.mailDomains,
-    ]),
-  };
+  return {...fields, isArchived: false, ...deriveCustomerFields(fields)};
 }
 
 /** Returns the scope fields of a record that belongs to `customer`. */

@@ -1,3 +1,6 @@
 export * from './contact';
 export * from './customer';
+export * from './duplicates';
+export * from './mailDomain';
 export * from './queries';
+export * from './site';

@@ -5,7 +5,7 @@ const byName = [{field: 'sortName', direction: 'asc'}] as const;
 export const customerQueries = {
   customers: defineQuery({
     collection: 'customers',
-    equalityFields: ['type'],
+    equalityFields: ['type', 'isArchived'],
     containsField: 'searchTokens',
     orderBy: byName,
   }),
@@ -15,9 +15,25 @@ export const customerQueries = {
     containsField: 'mailDomains',
     orderBy: [],
   }),
+  customersByNumber: defineQuery({
+    collection: 'customers',
+    equalityFields: ['number'],
+    orderBy: [],
+  }),
+  contactSearch: defineQuery({
+    collection: 'contacts',
+    equalityFields: [],
+    containsField: 'searchTokens',
+    orderBy: byName,
+  }),
+  ticketsByContact: defineQuery({
+    collection: 'tickets',
+    equalityFields: ['contactId'],
+    orderBy: [],
+  }),
   contacts: defineQuery({
     collection: 'contacts',
-    equalityFields: ['customerId', 'email'],
+    equalityFields: ['customerId', 'email', 'isArchived'],
     orderBy: byName,
   }),
 };

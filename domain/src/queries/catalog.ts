@@ -1,4 +1,5 @@
 import {customerQueries} from '../customers/queries';
+import {historyQueries} from '../history/queries';
 import {mailQueries} from '../mail/queries';
 import {notificationQueries} from '../notifications/queries';
 import {organisationQueries} from '../organisation/queries';
@@ -11,6 +12,7 @@ import type {QueryDefinition} from './queryDefinition';
 /** Every query of the app and the server. Run `npm run indexes` after changing one. */
 export const queryCatalog: QueryDefinition[] = [
   customerQueries,
+  historyQueries,
   mailQueries,
   notificationQueries,
   organisationQueries,

@@ -2,6 +2,7 @@ import type {z} from 'zod';
 import {auditCollections} from '../audit/auditEntry';
 import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
+import {historyCollections} from '../history/customerEvent';
 import {jobCollections} from '../jobs/longJob';
 import {mailCollections} from '../mail/collections';
 import {notificationCollections} from '../notifications/collections';
@@ -16,6 +17,7 @@ const collections = {
   ...auditCollections,
   ...commandCollections,
   ...customerCollections,
+  ...historyCollections,
   ...jobCollections,
   ...mailCollections,
   ...notificationCollections,

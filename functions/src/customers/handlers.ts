@@ -1,62 +1,101 @@
 import {
-  assertRule,
   buildContact,
   buildCustomer,
-  buildQuery,
-  canSeeDepartment,
-  CUSTOMER_NUMBER_OFFSET,
-  customerQueries,
-  FailureError,
-  NO_DEPARTMENT,
+  deriveContactFields,
+  deriveCustomerFields,
 } from '@servitakt/domain';
-import type {CommandContext, CommandHandler} from '../commands/CommandContext';
-
-async function assertDepartmentVisible(
-  {records, caller}: CommandContext,
-  departmentId: string,
-): Promise<void> {
-  if (!canSeeDepartment(caller, departmentId))
-    throw new FailureError({kind: 'notFound'});
-  if (departmentId !== NO_DEPARTMENT)
-    await records.get('departments', departmentId);
-}
-
-/** Mail intake needs each domain to identify one customer. */
-async function assertMailDomainUnused(
-  {records}: CommandContext,
-  mailDomain: string,
-): Promise<void> {
-  const customers = await records.listPage(
-    buildQuery(customerQueries.customersByMailDomain, {
-      contains: mailDomain,
-      pageSize: 1,
-    }),
-  );
-  assertRule('mailDomainInUse', customers.length === 0);
-}
+import type {CommandHandler} from '../commands/CommandContext';
+import {recordCustomerEvent} from '../history/recordCustomerEvent';
+import {startLongJob} from '../jobs/longJobs';
+import {
+  allocateCustomerNumber,
+  assertCustomerChangesValid,
+} from './customerChecks';
 
 const createCustomer: CommandHandler<'createCustomer'> = async (
   context,
   payload,
 ) => {
   const {records} = context;
-  await Promise.all([
-    assertDepartmentVisible(context, payload.departmentId),
-    ...payload.mailDomains.map(mailDomain =>
-      assertMailDomainUnused(context, mailDomain),
-    ),
-  ]);
-  const number =
-    CUSTOMER_NUMBER_OFFSET + (await records.allocateNumber('customers'));
+  await assertCustomerChangesValid(context, payload.id, payload);
+  const number = payload.number ?? (await allocateCustomerNumber(records));
   records.create('customers', buildCustomer({...payload, number}));
+};
+
+const updateCustomer: CommandHandler<'updateCustomer'> = async (
+  context,
+  update,
+) => {
+  const {records} = context;
+  const before = await context.getVisible('customers', update.id);
+  const changes = context.mergeUpdate(before, update);
+  await assertCustomerChangesValid(context, before.id, changes);
+  const fields = {
+    ...before,
+    ...changes,
+    number: changes.number ?? before.number,
+  };
+  records.update('customers', before, {
+    ...fields,
+    ...deriveCustomerFields(fields),
+  });
+  if (changes.departmentId)
+    await startLongJob(records, 'refreshCustomerScope', before.id);
+  else if (changes.name)
+    await startLongJob(records, 'refreshCustomerName', before.id);
+};
+
+const setCustomerArchived: CommandHandler<'setCustomerArchived'> = async (
+  context,
+  {id, isArchived},
+) => {
+  const customer = await context.getVisible('customers', id);
+  context.records.update('customers', customer, {isArchived});
 };
 
 const createContact: CommandHandler<'createContact'> = async (
   context,
   payload,
 ) => {
+  const {records} = context;
   const customer = await context.getVisible('customers', payload.customerId);
-  context.records.create('contacts', buildContact(payload, customer));
+  const contact = records.create('contacts', buildContact(payload, customer));
+  recordCustomerEvent(
+    records,
+    {...contact, title: contact.name},
+    {type: 'contactAdded'},
+  );
 };
 
-export const customerHandlers = {createCustomer, createContact};
+const updateContact: CommandHandler<'updateContact'> = async (
+  context,
+  update,
+) => {
+  const {records} = context;
+  const contact = await context.getVisible('contacts', update.id);
+  const customer = await context.getVisible('customers', contact.customerId);
+  const changes = context.mergeUpdate(contact, update);
+  records.update('contacts', contact, {
+    ...changes,
+    ...deriveContactFields({...contact, ...changes}, customer),
+  });
+  if (changes.name)
+    await startLongJob(records, 'refreshContactName', contact.id);
+};
+
+const setContactArchived: CommandHandler<'setContactArchived'> = async (
+  context,
+  {id, isArchived},
+) => {
+  const contact = await context.getVisible('contacts', id);
+  context.records.update('contacts', contact, {isArchived});
+};
+
+export const customerHandlers = {
+  createCustomer,
+  updateCustomer,
+  setCustomerArchived,
+  createContact,
+  updateContact,
+  setContactArchived,
+};

@@ -12,6 +12,7 @@ import {
   type Ticket,
   type WorkflowStatus,
 } from '@servitakt/domain';
+import {recordTicketCreation} from '../history/recordCustomerEvent';
 import {notifyOfMail} from '../notifications/ticketNotifications';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import type {IncomingMail} from './incomingMail';
@@ -92,6 +93,7 @@ export class MailImporter {
       ),
     );
     this.threads.addTicket(number, ticket.id);
+    recordTicketCreation(this.records, ticket);
     // What a first mail quotes or forwards is the request itself, so it stays in the body.
     const entryId = this.storeMail(ticket, mail, {
       body: mail.text,

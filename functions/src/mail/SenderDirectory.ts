@@ -41,11 +41,16 @@ export class SenderDirectory {
 
   constructor(private readonly records: RecordTransaction) {}
 
-  /** A contact outranks the mail domain. Among several contacts, the domain's customer decides. */
+  /**
+   * A contact outranks the mail domain, and an active contact an archived one.
+   * Among several contacts, the domain's customer decides.
+   */
   async findSender(
     address: string,
   ): Promise<Pick<TicketReferences, 'customer' | 'contact'>> {
-    const [contacts, domainCustomer] = await this.loadMatches(address);
+    const [matches, domainCustomer] = await this.loadMatches(address);
+    const activeMatches = matches.filter(({isArchived}) => !isArchived);
+    const contacts = activeMatches.length > 0 ? activeMatches : matches;
     const contact =
       contacts.find(({customerId}) => customerId === domainCustomer?.id) ??
       contacts[0];

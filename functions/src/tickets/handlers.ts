@@ -10,6 +10,10 @@ import {
   workflowQueries,
 } from '@servitakt/domain';
 import type {CommandHandler} from '../commands/CommandContext';
+import {
+  recordTicketClosure,
+  recordTicketCreation,
+} from '../history/recordCustomerEvent';
 import {startLongJob} from '../jobs/longJobs';
 import {
   notifyAssignee,
@@ -41,6 +45,7 @@ const createTicket: CommandHandler<'createTicket'> = async (
   );
   recordHistory(records, ticket, [{type: 'created'}]);
   await notifyOfAssignment(records, ticket);
+  recordTicketCreation(records, ticket);
 };
 
 const updateTicket: CommandHandler<'updateTicket'> = async (
@@ -58,6 +63,8 @@ const updateTicket: CommandHandler<'updateTicket'> = async (
   );
   if (after.customerId !== before.customerId)
     await startLongJob(records, 'refreshTicketScope', after.id);
+  if (after.title !== before.title)
+    await startLongJob(records, 'refreshTicketTitle', after.id);
   recordHistory(records, after, listEditEvents(before, after));
   if (after.assigneeId !== before.assigneeId)
     await notifyOfAssignment(records, after);
@@ -80,6 +87,7 @@ const changeTicketStatus: CommandHandler<'changeTicketStatus'> = async (
   recordHistory(records, ticket, [
     {type: 'statusChanged', statusName: to.name},
   ]);
+  if (to.isClosed && !ticket.isClosed) recordTicketClosure(records, ticket);
 };
 
 const addTicketNote: CommandHandler<'addTicketNote'> = async (

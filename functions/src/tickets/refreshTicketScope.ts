@@ -1,4 +1,5 @@
 import {buildQuery, ticketQueries} from '@servitakt/domain';
+import {ticketEventScopeStep} from '../history/eventSteps';
 import {defineJobStep} from '../jobs/jobStep';
 import {ticketNotificationsStep} from '../notifications/scopeSteps';
 
@@ -12,4 +13,5 @@ export const refreshTicketScopeSteps = [
     },
   ),
   ticketNotificationsStep,
+  ticketEventScopeStep,
 ];

@@ -8,6 +8,8 @@ export function describeIssue(
 ): string {
   if (issue.input === '' || issue.input === null || issue.input === undefined)
     return t('validation.required');
+  if (issue.code === 'custom' && issue.params?.isFreeMailDomain)
+    return t('validation.freeMailDomain', {domain: issue.input});
   switch (issue.code) {
     case 'too_small':
       return t(
@@ -24,7 +26,10 @@ export function describeIssue(
     case 'invalid_format':
       if (issue.format === 'email') return t('validation.email');
       if (issue.path?.includes('phone')) return t('validation.phone');
+      if (issue.path?.includes('mobilePhone')) return t('validation.phone');
       if (issue.path?.includes('mailDomain')) return t('validation.mailDomain');
+      if (issue.path?.includes('number')) return t('validation.digits');
+      if (issue.path?.includes('vatId')) return t('validation.vatId');
       return t('validation.invalid');
     default:
       return t('validation.invalid');

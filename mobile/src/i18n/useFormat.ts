@@ -20,6 +20,7 @@ const PATTERNS = {
     shortDate: 'D. MMM',
     date: 'D. MMM YYYY',
     longDate: 'dddd, D. MMMM',
+    month: 'MMMM YYYY',
   },
   en: {
     weekday: 'ddd',
@@ -27,6 +28,7 @@ const PATTERNS = {
     shortDate: 'D MMM',
     date: 'D MMM YYYY',
     longDate: 'dddd, D MMMM',
+    month: 'MMMM YYYY',
   },
 };
 

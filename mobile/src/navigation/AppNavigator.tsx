@@ -1,11 +1,21 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {CustomerDetailScreen} from '@app/features/customer-detail';
+import {
+  ContactDetailScreen,
+  CustomerDetailScreen,
+} from '@app/features/customer-detail';
+import {
+  ContactCreateScreen,
+  ContactEditScreen,
+  CustomerCreateScreen,
+  CustomerEditScreen,
+} from '@app/features/customers';
 import {
   NotificationSettingsScreen,
   NotificationsScreen,
 } from '@app/features/notifications';
 import {PlanScreen} from '@app/features/plans';
+import {SearchScreen} from '@app/features/search';
 import {ProfileScreen, SettingsScreen} from '@app/features/settings';
 import {SyncScreen} from '@app/features/sync';
 import {
@@ -36,6 +46,28 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen
         name="TicketEdit"
         component={TicketEditScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="CustomerCreate" component={CustomerCreateScreen} />
+      <Stack.Screen
+        name="CustomerEdit"
+        component={CustomerEditScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="ContactDetail"
+        component={ContactDetailScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="ContactCreate"
+        component={ContactCreateScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="ContactEdit"
+        component={ContactEditScreen}
         getId={getRouteId}
       />
       <Stack.Screen

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Customer} from '@servitakt/domain';
 
 /* eslint-disable @typescript-eslint/no-empty-object-type, @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation. */
 declare global {
@@ -23,12 +24,18 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   TicketDetail: {ticketId: string};
-  TicketCreate: {customerId?: string} | undefined;
+  TicketCreate: {customerId?: string; contactId?: string} | undefined;
   TicketEdit: {ticketId: string};
   CustomerDetail: {customerId: string};
   Notifications: undefined;
   NotificationSettings: undefined;
   Plan: undefined;
+  CustomerCreate: {type?: Customer['type']} | undefined;
+  CustomerEdit: {customerId: string};
+  ContactDetail: {contactId: string};
+  ContactCreate: {customerId: string};
+  ContactEdit: {contactId: string};
+  Search: undefined;
   Settings: undefined;
   Profile: undefined;
   Sync: undefined;

@@ -6,6 +6,14 @@ export const customerRows: Rows = {
     buildDocument: () => ({id: CUSTOMER_ID, departmentId: DEPARTMENT_ID}),
     changes: {name: 'Kanzlei Berger'},
   },
+  customerEvents: {
+    buildDocument: () => ({
+      id: 'event',
+      customerId: CUSTOMER_ID,
+      departmentId: DEPARTMENT_ID,
+    }),
+    changes: {title: 'Drucker'},
+  },
   contacts: {
     buildDocument: () => ({
       id: 'contact',

@@ -1,1 +1,2 @@
+export {ContactDetailScreen} from './screens/ContactDetailScreen';
 export {CustomerDetailScreen} from './screens/CustomerDetailScreen';

@@ -1,13 +1,31 @@
-import {buildQuery, customerQueries, type RecordQuery} from '@servitakt/domain';
+import {
+  buildQuery,
+  customerQueries,
+  type Customer,
+  type RecordQuery,
+} from '@servitakt/domain';
 
-export function buildCustomersQuery(token?: string): RecordQuery<'customers'> {
-  return buildQuery(customerQueries.customers, {contains: token});
+export type CustomerFilter = Partial<Pick<Customer, 'type' | 'isArchived'>>;
+
+export const ACTIVE_CUSTOMER_FILTER: CustomerFilter = {isArchived: false};
+
+export function buildCustomersQuery(
+  filter: CustomerFilter,
+  token?: string,
+): RecordQuery<'customers'> {
+  return buildQuery(customerQueries.customers, {
+    equals: filter,
+    contains: token,
+  });
 }
 
-export const ALL_CUSTOMERS_QUERY = buildCustomersQuery();
+export const ALL_CUSTOMERS_QUERY = buildCustomersQuery(ACTIVE_CUSTOMER_FILTER);
 
 export function buildContactsQuery(
   customerId: string,
+  isArchived = false,
 ): RecordQuery<'contacts'> {
-  return buildQuery(customerQueries.contacts, {equals: {customerId}});
+  return buildQuery(customerQueries.contacts, {
+    equals: {customerId, isArchived},
+  });
 }

@@ -1,6 +1,8 @@
 export {TicketList} from './components/ticket-list';
 export {TicketPrefetch} from './components/ticket-prefetch';
-export {getTicketCaption} from './describeTicket';
+export {TicketRow} from './components/ticket-row';
+export {formatTicketNumber, getTicketCaption} from './describeTicket';
+export {useTickets} from './hooks/useTickets';
 export {
   buildAssignedTicketsQuery,
   buildTicketsOfDayQuery,

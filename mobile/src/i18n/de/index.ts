@@ -12,6 +12,7 @@ import organisation from './organisation.json';
 import notifications from './notifications.json';
 import plans from './plans.json';
 import records from './records.json';
+import search from './search.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import tickets from './tickets.json';
@@ -33,6 +34,7 @@ export const de = {
   notifications,
   plans,
   records,
+  search,
   settings,
   sync,
   tickets,

@@ -1,52 +1,71 @@
 import {
-  buildContact,
   buildCustomer,
-  type ContactFields,
+  buildFieldUpdate,
+  deriveCustomerFields,
   type Customer,
   type CustomerFields,
 } from '@servitakt/domain';
 import {useCurrentUser} from '@app/providers/AccountContext';
-import {useDependencies} from '@app/providers/DependenciesContext';
-import {predictCreate, useSubmit} from '@app/sync';
+import {predictCreate, predictUpdate, useSubmit} from '@app/sync';
 
-/** Each function resolves to the new record's id, or to null if nothing was queued. */
+/** Each function resolves to whether the command was queued. */
 interface CustomerCommands {
-  createCustomer: (fields: CustomerFields) => Promise<string | null>;
-  createContact: (
+  createCustomer: (id: string, fields: CustomerFields) => Promise<boolean>;
+  /** `customer` is the version that the edit started from. */
+  updateCustomer: (
     customer: Customer,
-    fields: ContactFields,
-  ) => Promise<string | null>;
+    fields: CustomerFields,
+  ) => Promise<boolean>;
+  setCustomerArchived: (
+    customer: Customer,
+    isArchived: boolean,
+  ) => Promise<boolean>;
 }
 
 export function useCustomerCommands(): CustomerCommands {
-  const {generateId} = useDependencies().device;
   const {tenantId} = useCurrentUser();
   const {submitCommand} = useSubmit();
 
   return {
-    async createCustomer(fields) {
-      const payload = {...fields, id: generateId()};
-      const isQueued = await submitCommand('createCustomer', payload, {
-        label: fields.name,
+    createCustomer: (id, fields) =>
+      submitCommand(
+        'createCustomer',
+        {...fields, id},
+        {
+          label: fields.name,
+          predict: () => [
+            predictCreate(
+              'customers',
+              tenantId,
+              buildCustomer({...fields, id}),
+            ),
+          ],
+        },
+      ),
+
+    async updateCustomer(customer, fields) {
+      const values = {...fields, number: fields.number ?? customer.number};
+      const update = buildFieldUpdate(customer, values);
+      if (Object.keys(update.changes).length === 0) return true;
+      return submitCommand('updateCustomer', update, {
+        label: customer.name,
         predict: () => [
-          predictCreate(
-            'customers',
-            tenantId,
-            buildCustomer({...payload, number: null}),
-          ),
+          predictUpdate('customers', customer, {
+            ...values,
+            ...deriveCustomerFields(values),
+          }),
         ],
       });
-      return isQueued ? payload.id : null;
     },
-    async createContact(customer, fields) {
-      const payload = {...fields, id: generateId(), customerId: customer.id};
-      const isQueued = await submitCommand('createContact', payload, {
-        label: fields.name,
-        predict: () => [
-          predictCreate('contacts', tenantId, buildContact(payload, customer)),
-        ],
-      });
-      return isQueued ? payload.id : null;
-    },
+
+    setCustomerArchived: (customer, isArchived) =>
+      submitCommand(
+        'setCustomerArchived',
+        {id: customer.id, isArchived},
+        {
+          label: customer.name,
+          predict: () => [predictUpdate('customers', customer, {isArchived})],
+        },
+      ),
   };
 }

@@ -21,7 +21,7 @@ export function TicketCreateScreen({
         title: '',
         description: '',
         customerId: route.params?.customerId ?? null,
-        contactId: null,
+        contactId: route.params?.contactId ?? null,
         priority: 'normal',
         assigneeId: user.role === 'technician' ? user.id : null,
         estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,

@@ -1,7 +1,7 @@
-import type {Ticket} from '@servitakt/domain';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MissingRecordScreen} from '@app/components/load-state/MissingRecordScreen';
+import {useInitialRecord} from '@app/hooks/useInitialRecord';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useRecord} from '@app/sync';
 import {TicketForm} from '../components/ticket-form';
@@ -13,9 +13,7 @@ export function TicketEditScreen({
   const {t} = useTranslation();
   const {updateTicket} = useTicketCommands();
   const state = useRecord('tickets', route.params.ticketId);
-  // The edit is compared with the version it started from, not with later updates.
-  const [ticket, setTicket] = useState<Ticket | null>(null);
-  if (!ticket && state.record) setTicket(state.record);
+  const ticket = useInitialRecord(state.record);
 
   if (!ticket)
     return <MissingRecordScreen title={t('tickets.edit')} state={state} />;

@@ -1,10 +1,16 @@
-import {contactFieldsSchema, type Customer} from '@servitakt/domain';
-import type {ReactElement} from 'react';
+import {
+  BLANK_CONTACT_FIELDS,
+  contactFieldsSchema,
+  type Customer,
+} from '@servitakt/domain';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '@app/components/field/TextField';
 import {FormSheet} from '@app/components/sheet/FormSheet';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
-import {useCustomerCommands} from '../../hooks/useCustomerCommands';
+import {useDependencies} from '@app/providers/DependenciesContext';
+import {useContactCommands} from '../../hooks/useContactCommands';
+import {ContactDuplicateWarning} from '../duplicate-warning';
 
 interface Props {
   customer: Customer;
@@ -18,12 +24,9 @@ export function ContactCreateSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {createContact} = useCustomerCommands();
-  const form = useSchemaForm(contactFieldsSchema, {
-    name: '',
-    email: '',
-    phone: '',
-  });
+  const {createContact} = useContactCommands();
+  const [contactId] = useState(useDependencies().device.generateId);
+  const form = useSchemaForm(contactFieldsSchema, BLANK_CONTACT_FIELDS);
 
   return (
     <FormSheet
@@ -32,9 +35,9 @@ export function ContactCreateSheet({
       form={form}
       onClose={onClose}
       onSave={async fields => {
-        const contactId = await createContact(customer, fields);
-        if (contactId) onCreated?.(contactId);
-        return contactId !== null;
+        const isQueued = await createContact(contactId, customer, fields);
+        if (isQueued) onCreated?.(contactId);
+        return isQueued;
       }}>
       <TextField
         control={form.control}
@@ -53,6 +56,11 @@ export function ContactCreateSheet({
         name="phone"
         label={t('common.phone')}
         kind="phone"
+      />
+      <ContactDuplicateWarning
+        control={form.control}
+        customerId={customer.id}
+        ownId={contactId}
       />
     </FormSheet>
   );

@@ -1,20 +1,16 @@
-import {
-  allowBlank,
-  customerFieldsSchema,
-  mailDomainSchema,
-  NO_DEPARTMENT,
-} from '@servitakt/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '@app/components/field/TextField';
 import {FormSheet} from '@app/components/sheet/FormSheet';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
-import {useCurrentUser} from '@app/providers/AccountContext';
+import {useDependencies} from '@app/providers/DependenciesContext';
+import {
+  buildCustomerFormValues,
+  customerFormSchema,
+} from '../../customerFormSchema';
+import {useBlankCustomerFields} from '../../hooks/useBlankCustomerFields';
 import {useCustomerCommands} from '../../hooks/useCustomerCommands';
-
-const formSchema = customerFieldsSchema
-  .pick({name: true, phone: true})
-  .extend({mailDomain: allowBlank(mailDomainSchema)});
+import {CustomerDuplicateWarning} from '../duplicate-warning';
 
 interface Props {
   initialName?: string;
@@ -28,45 +24,40 @@ export function CustomerCreateSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {departmentId} = useCurrentUser();
   const {createCustomer} = useCustomerCommands();
-  const form = useSchemaForm(formSchema, {
-    name: initialName,
-    phone: '',
-    mailDomain: '',
-  });
+  const [customerId] = useState(useDependencies().device.generateId);
+  const form = useSchemaForm(
+    customerFormSchema,
+    buildCustomerFormValues({...useBlankCustomerFields(), name: initialName}),
+  );
+  const {control} = form;
 
   return (
     <FormSheet
       title={t('customers.new')}
       form={form}
       onClose={onClose}
-      onSave={async ({name, phone, mailDomain}) => {
-        const customerId = await createCustomer({
-          type: 'customer',
-          name,
-          phone,
-          mailDomains: mailDomain ? [mailDomain] : [],
-          departmentId: departmentId ?? NO_DEPARTMENT,
-        });
-        if (customerId) onCreated?.(customerId);
-        return customerId !== null;
+      onSave={async fields => {
+        const isQueued = await createCustomer(customerId, fields);
+        if (isQueued) onCreated?.(customerId);
+        return isQueued;
       }}>
       <TextField
-        control={form.control}
+        control={control}
         name="name"
         label={t('customers.companyName')}
         kind="name"
       />
+      <CustomerDuplicateWarning control={control} ownId={customerId} />
       <TextField
-        control={form.control}
-        name="mailDomain"
+        control={control}
+        name="mailDomains.0.mailDomain"
         label={t('customers.mailDomain')}
         hint={t('customers.mailDomainHint')}
         kind="url"
       />
       <TextField
-        control={form.control}
+        control={control}
         name="phone"
         label={t('common.phone')}
         kind="phone"

@@ -11,9 +11,9 @@ import {SearchField} from '@app/components/search-field';
 import {OptionSheet, type Option} from '@app/components/sheet/OptionSheet';
 import {useToggle} from '@app/hooks/useToggle';
 import {usePermission} from '@app/providers/AccountContext';
-import {useSearch} from '@app/sync';
 import {describeCustomer} from '../../describeCustomer';
-import {buildCustomersQuery} from '../../queries';
+import {useCustomerSearch} from '../../hooks/useCustomerSearch';
+import {ACTIVE_CUSTOMER_FILTER} from '../../queries';
 import {CustomerCreateSheet} from '../customer-create-sheet';
 
 interface Props<Extra> {
@@ -34,7 +34,7 @@ export function CustomerPickerSheet<Extra extends null | undefined>({
 }: Props<Extra>): ReactElement {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const customers = useSearch(searchText, buildCustomersQuery);
+  const customers = useCustomerSearch(searchText, ACTIVE_CUSTOMER_FILTER);
   const canCreate = usePermission('manageCustomers') && allowsCreate;
   const creation = useToggle();
 

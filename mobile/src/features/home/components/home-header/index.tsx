@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {HeaderSurface} from '@app/components/header-surface';
+import {IconButton} from '@app/components/icon-button';
 import {Logo} from '@app/components/logo';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
@@ -75,6 +77,7 @@ export function HomeHeader(): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const {formatDate} = useFormat();
+  const navigation = useNavigation();
   const now = useNow();
 
   return (
@@ -88,6 +91,11 @@ export function HomeHeader(): ReactElement {
           style={styles.brand}>
           {t('common.appName')}
         </Text>
+        <IconButton
+          icon={Search}
+          label={t('search.title')}
+          onPress={() => navigation.navigate('Search')}
+        />
         <NotificationBell />
       </Row>
       <View>

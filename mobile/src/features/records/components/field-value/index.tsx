@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '@app/i18n/useFormat';
 import {useRecord} from '@app/sync';
+import {formatListValue} from '../../formatListValue';
 
 const COLLECTION_BY_FIELD = {
   assigneeId: 'users',
@@ -54,7 +55,8 @@ export function FieldValue({
       ? t('common.hours', {duration: formatDuration(value)})
       : String(value);
   }
-  if (Array.isArray(value) && value.length > 0) return value.join(', ');
+  if (Array.isArray(value) && value.length > 0)
+    return formatListValue(field, value);
   if (
     typeof value !== 'string' ||
     value === '' ||

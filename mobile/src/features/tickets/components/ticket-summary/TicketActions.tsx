@@ -29,7 +29,7 @@ export function TicketActions({
   const {callPhone, writeMail} = useOpenLink();
   const contact = useRecord('contacts', ticket.contactId).record;
   const customer = useRecord('customers', ticket.customerId).record;
-  const phone = contact?.phone ?? customer?.phone;
+  const phone = contact?.phone ?? contact?.mobilePhone ?? customer?.phone;
   const email = contact?.email ?? ticket.requesterEmail;
   // The tag routes the customer's answer back to this ticket.
   const subject =

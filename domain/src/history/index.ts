@@ -1,0 +1,2 @@
+export type {CustomerEvent, CustomerEventDetails} from './customerEvent';
+export * from './queries';

@@ -3,8 +3,8 @@ export const TEST_FILES = ['**/*.test.{ts,tsx}'];
 /** A feature may import only features of earlier rows, which rules out cycles. */
 const FEATURE_LAYERS = [
   ['auth', 'plans', 'records', 'attachments'],
-  ['organisation', 'workflow', 'notifications'],
-  ['customers', 'sync', 'audit', 'company'],
+  ['organisation', 'notifications'],
+  ['customers', 'sync', 'audit', 'company', 'workflow'],
   ['tickets', 'mail'],
   ['calendar', 'time', 'customer-detail', 'search', 'settings'],
   ['home', 'more'],

@@ -64,6 +64,10 @@ service cloud.firestore {
         allow read: if isStaff();
       }
 
+      match /ticketCategories/{categoryId} {
+        allow read: if isStaff();
+      }
+
       match /customers/{customerId} {
         allow get: if canGetScoped();
         allow list: if canListScoped();

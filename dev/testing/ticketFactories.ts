@@ -19,6 +19,7 @@ export function buildTicketPayload(
     description: '',
     customerId: null,
     contactId: null,
+    categoryId: null,
     priority: 'normal',
     assigneeId: null,
     estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,

@@ -23,6 +23,8 @@ const rolesByPermission = {
   readCustomers: STAFF,
   addContacts: STAFF,
   manageCustomers: MANAGERS,
+  manageWorkflow: ADMINS,
+  manageCompany: ADMINS,
   manageMailboxes: ADMINS,
   choosePlan: ADMINS,
   readAuditLog: ADMINS,

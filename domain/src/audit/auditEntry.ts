@@ -10,6 +10,10 @@ const auditEntrySchema = recordSchema.extend({
   userName: z.string().nullable(),
   /** The command type or job name. */
   cause: z.string(),
+  /** Shared by the entries of one transaction. */
+  transactionId: idSchema,
+  /** The change follows from another one, so the log omits it by default. */
+  isDerived: z.boolean(),
   /** The collection of the changed record. */
   entity: z.string(),
   entityId: idSchema,

@@ -1,9 +1,12 @@
 import {z} from 'zod';
+import {categoryCommands} from '../categories/commands';
+import {companyCommands} from '../company/commands';
 import {customerCommands} from '../customers/commands';
 import {mailCommands} from '../mail/commands';
 import {planCommands} from '../plans/commands';
 import {idSchema, instantSchema} from '../records/fields';
 import {ticketCommands} from '../tickets/commands';
+import {workflowCommands} from '../workflow/commands';
 import type {CommandDefinition} from './commandDefinition';
 import {FailureError} from './failure';
 
@@ -11,10 +14,13 @@ export const MAX_BATCH_SIZE = 25;
 export const MAX_COMMAND_AGE_DAYS = 90;
 
 const commands = {
+  ...categoryCommands,
+  ...companyCommands,
   ...customerCommands,
   ...mailCommands,
   ...planCommands,
   ...ticketCommands,
+  ...workflowCommands,
 };
 
 export type CommandType = keyof typeof commands;

@@ -3,6 +3,13 @@ import type {PaidPlan} from '../access/plans';
 /** A business rule that a command can violate. The app has one message for each. */
 export type Rule =
   | 'assigneeUnavailable'
+  | 'categoryNameInUse'
+  | 'holidayExists'
+  | 'statusNameInUse'
+  | 'tooManyCategories'
+  | 'tooManyHolidays'
+  | 'tooManyStatuses'
+  | 'workflowChanged'
   | 'contactOfOtherCustomer'
   | 'customerNumberInUse'
   | 'mailboxAddressInUse'
@@ -17,6 +24,11 @@ export type Failure =
   | {kind: 'alreadyExists'}
   | {kind: 'invalidInput'; fields: string[]}
   | {kind: 'invalidTransition'; fromName: string; toName: string}
+  | {
+      kind: 'invalidWorkflow';
+      reason: 'noOpenStatus' | 'noClosedStatus' | 'deadEnd';
+      statusName: string;
+    }
   | {kind: 'ruleViolated'; rule: Rule}
   | {kind: 'commandExpired'}
   | {kind: 'unsupportedCommand'}

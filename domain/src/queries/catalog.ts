@@ -1,3 +1,5 @@
+import {auditQueries} from '../audit/queries';
+import {categoryQueries} from '../categories/queries';
 import {customerQueries} from '../customers/queries';
 import {historyQueries} from '../history/queries';
 import {mailQueries} from '../mail/queries';
@@ -11,6 +13,8 @@ import type {QueryDefinition} from './queryDefinition';
 
 /** Every query of the app and the server. Run `npm run indexes` after changing one. */
 export const queryCatalog: QueryDefinition[] = [
+  auditQueries,
+  categoryQueries,
   customerQueries,
   historyQueries,
   mailQueries,

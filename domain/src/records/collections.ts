@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 import {auditCollections} from '../audit/auditEntry';
+import {categoryCollections} from '../categories/category';
 import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
 import {historyCollections} from '../history/customerEvent';
@@ -15,6 +16,7 @@ import type {CollectionDefinition} from './collectionDefinition';
 
 const collections = {
   ...auditCollections,
+  ...categoryCollections,
   ...commandCollections,
   ...customerCollections,
   ...historyCollections,

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 import {paidPlanSchema, planSchema} from '../access/plans';
+import {holidaySettingsSchema} from '../calendar/holidays';
+import {companyDetailsSchema} from '../company/companyDetails';
 import {
   idSchema,
   instantSchema,
@@ -29,6 +31,8 @@ export const germanStateSchema = z.enum([
 export type GermanState = z.infer<typeof germanStateSchema>;
 
 export const tenantSchema = recordSchema.extend({
+  ...companyDetailsSchema.shape,
+  ...holidaySettingsSchema.shape,
   schemaVersion: z.number().int(),
   name: nameSchema,
   /** Null until the company has named its state. */

@@ -1,3 +1,7 @@
+import {
+  deriveCategoryFields,
+  type CategoryReference,
+} from '../categories/category';
 import {assertRule} from '../commands/failure';
 import type {Contact} from '../customers/contact';
 import {getCustomerScope, type Customer} from '../customers/customer';
@@ -10,17 +14,18 @@ import {prioritySchema, type Ticket, type TicketFields} from './ticket';
 export interface TicketReferences {
   customer: Pick<Customer, 'id' | 'name' | 'departmentId'> | null;
   contact: Pick<Contact, 'id' | 'name' | 'customerId'> | null;
+  category: CategoryReference | null;
   assignee: {id: string; name: string} | null;
 }
 
 export type TicketContent = Omit<
   TicketFields,
-  'customerId' | 'contactId' | 'assigneeId'
+  'customerId' | 'contactId' | 'categoryId' | 'assigneeId'
 >;
 
 /** Reads the references back from the copies in `ticket`. */
 export function getTicketReferences(ticket: Draft<Ticket>): TicketReferences {
-  const {customerId, contactId, assigneeId, departmentId} = ticket;
+  const {customerId, contactId, categoryId, assigneeId, departmentId} = ticket;
   return {
     customer: customerId
       ? {id: customerId, name: ticket.customerName ?? '', departmentId}
@@ -29,6 +34,13 @@ export function getTicketReferences(ticket: Draft<Ticket>): TicketReferences {
       customerId && contactId
         ? {id: contactId, name: ticket.contactName ?? '', customerId}
         : null,
+    category: categoryId
+      ? {
+          id: categoryId,
+          name: ticket.categoryName ?? '',
+          skills: ticket.requiredSkills,
+        }
+      : null,
     assignee: assigneeId
       ? {id: assigneeId, name: ticket.assigneeName ?? ''}
       : null,
@@ -55,7 +67,7 @@ export function deriveTicketFields(
     priority,
     estimatedMinutes,
   }: TicketContent & Pick<Ticket, 'number' | 'requesterEmail'>,
-  {customer, contact, assignee}: TicketReferences,
+  {customer, contact, category, assignee}: TicketReferences,
 ): EditedTicket {
   assertRule(
     'contactOfOtherCustomer',
@@ -72,6 +84,7 @@ export function deriveTicketFields(
     customerName,
     contactId: contact?.id ?? null,
     contactName,
+    ...deriveCategoryFields(category),
     assigneeId: assignee?.id ?? null,
     assigneeName: assignee?.name ?? null,
     priorityRank: prioritySchema.options.indexOf(priority),

@@ -47,6 +47,7 @@ export function listEditEvents(
     ['description', {type: 'descriptionChanged'}],
     ['customerId', {type: 'customerChanged', customerName: after.customerName}],
     ['contactId', {type: 'contactChanged', contactName: after.contactName}],
+    ['categoryId', {type: 'categoryChanged', categoryName: after.categoryName}],
     ['priority', {type: 'priorityChanged', priority: after.priority}],
     ['assigneeId', {type: 'assigneeChanged', assigneeName: after.assigneeName}],
     [

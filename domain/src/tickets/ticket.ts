@@ -20,6 +20,7 @@ export const ticketFieldsSchema = z.object({
   description: textSchema,
   customerId: idSchema.nullable(),
   contactId: idSchema.nullable(),
+  categoryId: idSchema.nullable(),
   priority: prioritySchema,
   assigneeId: idSchema.nullable(),
   estimatedMinutes: z.number().int().min(1).max(60_000),
@@ -40,6 +41,9 @@ export const ticketSchema = recordSchema.extend({
   slaDueAt: instantSchema.nullable(),
   customerName: z.string().nullable(),
   contactName: z.string().nullable(),
+  categoryName: z.string().nullable(),
+  /** The skills of the category. */
+  requiredSkills: z.array(z.string()),
   assigneeName: z.string().nullable(),
   /** The index of `priority`, for sorting. */
   priorityRank: z.number().int(),

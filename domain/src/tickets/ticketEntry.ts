@@ -61,6 +61,10 @@ const ticketEventSchema = z.discriminatedUnion('type', [
     type: z.literal('contactChanged'),
     contactName: z.string().nullable(),
   }),
+  z.object({
+    type: z.literal('categoryChanged'),
+    categoryName: z.string().nullable(),
+  }),
   z.object({type: z.literal('priorityChanged'), priority: prioritySchema}),
   z.object({type: z.literal('titleChanged'), title: z.string()}),
   z.object({type: z.literal('descriptionChanged')}),

@@ -1,2 +1,4 @@
+export * from './editWorkflow';
 export * from './queries';
+export * from './validateWorkflow';
 export * from './workflowStatus';

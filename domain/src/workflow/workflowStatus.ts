@@ -28,10 +28,18 @@ const workflowStatusSchema = recordSchema.extend({
 });
 export type WorkflowStatus = z.infer<typeof workflowStatusSchema>;
 
+/** Names the status that receives the tickets of the deleted status `id`. */
+const statusRedirectSchema = recordSchema.extend({targetStatusId: idSchema});
+
 export const workflowCollections = {
   workflowStatuses: {
     schema: workflowStatusSchema,
     readableBy: 'readOrganisation',
+  },
+  statusRedirects: {
+    schema: statusRedirectSchema,
+    readableBy: 'server',
+    isUnaudited: true,
   },
 } satisfies Record<string, CollectionDefinition>;
 

@@ -1,13 +1,19 @@
 import type {CommandType} from '@servitakt/domain';
+import {categoryHandlers} from '../categories/handlers';
+import {companyHandlers} from '../company/handlers';
 import {customerHandlers} from '../customers/handlers';
 import {mailHandlers} from '../mail/handlers';
 import {planHandlers} from '../plans/handlers';
 import {ticketHandlers} from '../tickets/handlers';
+import {workflowHandlers} from '../workflow/handlers';
 import type {CommandHandler} from './CommandContext';
 
 export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
+  ...categoryHandlers,
+  ...companyHandlers,
   ...customerHandlers,
   ...mailHandlers,
   ...planHandlers,
   ...ticketHandlers,
+  ...workflowHandlers,
 };

@@ -4,7 +4,9 @@ import {
   refreshCustomerScopeSteps,
 } from '../customers/refreshCustomerCopies';
 import {ticketEventTitleStep} from '../history/eventSteps';
+import {refreshTicketCategorySteps} from '../categories/refreshTicketCategory';
 import {refreshTicketScopeSteps} from '../tickets/refreshTicketScope';
+import {refreshTicketStatusSteps} from '../workflow/refreshTicketStatus';
 import type {JobStep} from './jobStep';
 
 /** Stored jobs refer to these names and to the order of their steps. */
@@ -12,8 +14,10 @@ export const stepsByJobType = {
   refreshContactName: refreshContactNameSteps,
   refreshCustomerName: refreshCustomerNameSteps,
   refreshCustomerScope: refreshCustomerScopeSteps,
-  refreshTicketScope: refreshTicketScopeSteps,
   refreshTicketTitle: [ticketEventTitleStep],
+  refreshTicketCategory: refreshTicketCategorySteps,
+  refreshTicketScope: refreshTicketScopeSteps,
+  refreshTicketStatus: refreshTicketStatusSteps,
 } satisfies Record<string, readonly JobStep[]>;
 
 export type LongJobType = keyof typeof stepsByJobType;

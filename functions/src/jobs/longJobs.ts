@@ -19,11 +19,9 @@ async function processRecords(
   for (const [stepIndex, runStep] of stepsByJobType[type].entries()) {
     if (stepIndex < progress.stepIndex) continue;
     const cursor = stepIndex === progress.stepIndex ? progress.cursor : null;
-    const ids = await runStep(records, {
-      subjectId,
-      cursor,
-      limit: remainingCount,
-    });
+    const ids = await records.deriveChanges(() =>
+      runStep(records, {subjectId, cursor, limit: remainingCount}),
+    );
     remainingCount -= ids.length;
     if (remainingCount === 0) {
       return {

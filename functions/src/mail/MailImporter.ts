@@ -6,10 +6,12 @@ import {
   deriveStatusFields,
   getInitialStatus,
   getReopenedStatus,
+  matchCategory,
   splitQuotedHistory,
   type Language,
   type MailEntry,
   type Ticket,
+  type TicketCategory,
   type WorkflowStatus,
 } from '@servitakt/domain';
 import {recordTicketCreation} from '../history/recordCustomerEvent';
@@ -32,6 +34,7 @@ interface ImportContext {
   ownAddresses: string[];
   language: Language;
   statuses: WorkflowStatus[];
+  categories: TicketCategory[];
 }
 
 /** Turns mails into tickets and thread entries within one transaction attempt. */
@@ -72,7 +75,7 @@ export class MailImporter {
   }
 
   private async createTicket(mail: IncomingMail): Promise<ImportResult> {
-    const {language, statuses} = this.context;
+    const {language, statuses, categories} = this.context;
     const sender = await this.senders.findSender(mail.from);
     const number = await this.records.allocateNumber('tickets');
     const ticket = this.records.create(
@@ -88,7 +91,7 @@ export class MailImporter {
           priority: 'normal',
           estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,
         },
-        {...sender, assignee: null},
+        {...sender, category: matchCategory(categories, mail), assignee: null},
         getInitialStatus(statuses),
       ),
     );

@@ -1,5 +1,6 @@
 import {
   buildQuery,
+  categoryQueries,
   mailQueries,
   workflowQueries,
   type Mailbox,
@@ -21,9 +22,10 @@ function commitMails(
     dependencies,
     {tenantId, cause: 'importMails'},
     async records => {
-      const [{language}, statuses, mailboxes] = await Promise.all([
+      const [{language}, statuses, categories, mailboxes] = await Promise.all([
         records.get('tenants', tenantId),
         records.listAll(buildQuery(workflowQueries.statuses)),
+        records.listAll(buildQuery(categoryQueries.categories)),
         records.listAll(buildQuery(mailQueries.mailboxes)),
       ]);
       const importer = new MailImporter(records, {
@@ -31,6 +33,7 @@ function commitMails(
         ownAddresses: mailboxes.map(({email}) => email),
         language,
         statuses,
+        categories,
       });
       await importer.prefetchRecords(mails);
       const results: ImportResult[] = [];

@@ -19,6 +19,7 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
+import {selectPrimaryChanges} from '../audit/selectPrimaryChanges';
 import {
   buildAuditEntry,
   type Actor,
@@ -49,6 +50,7 @@ export class RecordTransaction {
   readonly now: number;
 
   private readonly changes = new Map<string, RecordChange>();
+  private isDeriving = false;
   /** Combines the reads of one tick into one round trip, and caches them. */
   private readonly loader: DataLoader<string, DocumentSnapshot>;
 
@@ -161,17 +163,39 @@ export class RecordTransaction {
     this.bufferChange({collection, id: record.id, before: record, after: null});
   }
 
+  /** Audits the records that `applyChanges` is the first to write as derived changes. */
+  async deriveChanges<Result>(
+    applyChanges: () => Promise<Result>,
+  ): Promise<Result> {
+    const wasDeriving = this.isDeriving;
+    this.isDeriving = true;
+    try {
+      return await applyChanges();
+    } finally {
+      this.isDeriving = wasDeriving;
+    }
+  }
+
   /** Hands the buffered writes to Firestore, with one audit entry per changed record. */
   flush(cause: string): void {
-    for (const change of this.changes.values()) {
-      if (!change.before && !change.after) continue;
-      this.writeChange(change);
-      if (collectionDefinitions[change.collection].isUnaudited) continue;
+    const changes = [...this.changes.values()].filter(
+      ({before, after}) => before ?? after,
+    );
+    for (const change of changes) this.writeChange(change);
+
+    const auditedChanges = changes.filter(
+      ({collection}) => !collectionDefinitions[collection].isUnaudited,
+    );
+    const primaryChanges = selectPrimaryChanges(auditedChanges, this.actor);
+    const transactionId = this.generateId();
+    for (const change of auditedChanges) {
       const id = this.generateId();
       const entry = buildAuditEntry(change, {
         id,
         actor: this.actor,
         cause,
+        transactionId,
+        isDerived: !primaryChanges.includes(change),
         at: this.now,
       });
       this.writeChange({
@@ -201,8 +225,11 @@ export class RecordTransaction {
   /** Keeps the first `before`, so that several changes to one record form one write. */
   private bufferChange(change: RecordChange): void {
     const path = this.getPath(change.collection, change.id);
-    const {before} = this.changes.get(path) ?? change;
-    this.changes.set(path, {...change, before});
+    const firstChange = this.changes.get(path) ?? {
+      ...change,
+      isDerived: this.isDeriving,
+    };
+    this.changes.set(path, {...firstChange, after: change.after});
   }
 
   private addMetadata(draft: object): object {

@@ -28,6 +28,8 @@ export interface RecordChange {
   before: object | null;
   /** Null if the record is deleted. */
   after: object | null;
+  /** Made by a step of a long job. */
+  isDerived?: boolean;
 }
 
 export interface Actor {
@@ -39,6 +41,8 @@ interface AuditOrigin {
   id: string;
   actor: Actor | null;
   cause: string;
+  transactionId: string;
+  isDerived: boolean;
   at: number;
 }
 
@@ -49,7 +53,7 @@ function getAction({before, after}: RecordChange): AuditEntry['action'] {
 
 export function buildAuditEntry(
   change: RecordChange,
-  {id, actor, cause, at}: AuditOrigin,
+  {id, actor, cause, transactionId, isDerived, at}: AuditOrigin,
 ): Draft<AuditEntry> {
   const {collection, before, after} = change;
   const {isSecret} = collectionDefinitions[collection];
@@ -65,6 +69,8 @@ export function buildAuditEntry(
     userId: actor?.id ?? null,
     userName: actor?.name ?? null,
     cause,
+    transactionId,
+    isDerived,
     entity: collection,
     entityId: change.id,
     entityLabel: isSecret ? null : (label ?? null),

@@ -1,6 +1,7 @@
 import {
   buildDefaultWorkflow,
   DAY_MS,
+  EMPTY_COMPANY_DETAILS,
   getMailDomain,
   SCHEMA_VERSION,
   TRIAL_DAYS,
@@ -37,6 +38,9 @@ export function createTrialTenant(
       records.actor = {id: userId, name: userName};
       records.create('tenants', {
         id: tenantId,
+        ...EMPTY_COMPANY_DETAILS,
+        customHolidays: [],
+        excludedHolidays: [],
         schemaVersion: SCHEMA_VERSION,
         name: registration?.companyName ?? getMailDomain(email),
         state: registration?.state ?? null,

@@ -21,9 +21,13 @@ export async function readReferences(
   ) {
     throw new FailureError({kind: 'permissionDenied'});
   }
-  const [customer, contact, assignee] = await Promise.all([
+  const [customer, contact, category, assignee] = await Promise.all([
     context.getVisibleOrNull('customers', fields.customerId),
     context.getVisibleOrNull('contacts', fields.contactId),
+    // A category that was deleted while the command was queued must not reject the ticket.
+    fields.categoryId
+      ? context.records.find('ticketCategories', fields.categoryId)
+      : null,
     context.getVisibleOrNull('users', fields.assigneeId),
   ]);
   const isSameAssignment =
@@ -35,5 +39,5 @@ export async function readReferences(
       isAssignable(assignee, getCustomerScope(customer).departmentId),
     );
   }
-  return {customer, contact, assignee};
+  return {customer, contact, category, assignee};
 }

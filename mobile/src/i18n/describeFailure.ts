@@ -12,6 +12,10 @@ export function describeFailure(t: TFunction, failure: Failure): string {
         from: failure.fromName,
         to: failure.toName,
       });
+    case 'invalidWorkflow':
+      return t(`workflow.problems.${failure.reason}`, {
+        name: failure.statusName,
+      });
     case 'ruleViolated':
       return t(`failures.rules.${failure.rule}`);
     default:

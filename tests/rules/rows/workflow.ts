@@ -5,4 +5,12 @@ export const workflowRows: Rows = {
     buildDocument: () => ({id: 'new', allowedNext: ['inProgress']}),
     changes: {allowedNext: ['closed']},
   },
+  statusRedirects: {
+    buildDocument: () => ({id: 'waiting', targetStatusId: 'inProgress'}),
+    changes: {targetStatusId: 'closed'},
+  },
+  ticketCategories: {
+    buildDocument: () => ({id: 'network', name: 'Network'}),
+    changes: {name: 'Printers'},
+  },
 };

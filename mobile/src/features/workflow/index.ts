@@ -1,1 +1,2 @@
+export {CategoryField} from './components/category-field';
 export {useWorkflow} from './hooks/useWorkflow';

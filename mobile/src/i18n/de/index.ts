@@ -1,6 +1,8 @@
+import audit from './audit.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
 import common from './common.json';
+import company from './company.json';
 import customers from './customers.json';
 import devicePermissions from './devicePermissions.json';
 import errors from './errors.json';
@@ -18,11 +20,14 @@ import sync from './sync.json';
 import tickets from './tickets.json';
 import time from './time.json';
 import validation from './validation.json';
+import workflow from './workflow.json';
 
 export const de = {
+  audit,
   auth,
   calendar,
   common,
+  company,
   customers,
   devicePermissions,
   errors,
@@ -40,4 +45,5 @@ export const de = {
   tickets,
   time,
   validation,
+  workflow,
 };

@@ -1,6 +1,8 @@
+import audit from './audit.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
 import common from './common.json';
+import company from './company.json';
 import customers from './customers.json';
 import devicePermissions from './devicePermissions.json';
 import errors from './errors.json';
@@ -18,12 +20,15 @@ import sync from './sync.json';
 import tickets from './tickets.json';
 import time from './time.json';
 import validation from './validation.json';
+import workflow from './workflow.json';
 import type {de} from '../de';
 
 export const en: typeof de = {
+  audit,
   auth,
   calendar,
   common,
+  company,
   customers,
   devicePermissions,
   errors,
@@ -41,4 +46,5 @@ export const en: typeof de = {
   tickets,
   time,
   validation,
+  workflow,
 };

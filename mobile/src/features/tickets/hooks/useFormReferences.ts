@@ -9,7 +9,7 @@ import {useRecord} from '@app/sync';
 
 type ReferenceIds = Pick<
   TicketFields,
-  'customerId' | 'contactId' | 'assigneeId'
+  'customerId' | 'contactId' | 'categoryId' | 'assigneeId'
 >;
 
 function keepIfChosen<Reference extends {id: string}>(
@@ -21,18 +21,20 @@ function keepIfChosen<Reference extends {id: string}>(
 
 /** Resolves the form's ids. Offline, a record that is not on the device falls back to the copy in `ticket`. */
 export function useFormReferences(
-  {customerId, contactId, assigneeId}: ReferenceIds,
+  {customerId, contactId, categoryId, assigneeId}: ReferenceIds,
   ticket: Ticket | null,
 ): {references: TicketReferences; customer: Customer | null} {
   const saved = ticket && getTicketReferences(ticket);
   const customer = useRecord('customers', customerId).record;
   const contact = useRecord('contacts', contactId).record;
+  const category = useRecord('ticketCategories', categoryId).record;
   const assignee = useRecord('users', assigneeId).record;
   return {
     customer,
     references: {
       customer: customer ?? keepIfChosen(saved?.customer, customerId),
       contact: contact ?? keepIfChosen(saved?.contact, contactId),
+      category: category ?? keepIfChosen(saved?.category, categoryId),
       assignee: assignee ?? keepIfChosen(saved?.assignee, assigneeId),
     },
   };

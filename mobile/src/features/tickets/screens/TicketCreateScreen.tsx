@@ -22,6 +22,7 @@ export function TicketCreateScreen({
         description: '',
         customerId: route.params?.customerId ?? null,
         contactId: route.params?.contactId ?? null,
+        categoryId: null,
         priority: 'normal',
         assigneeId: user.role === 'technician' ? user.id : null,
         estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,

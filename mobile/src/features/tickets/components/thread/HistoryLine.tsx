@@ -37,6 +37,10 @@ function describeEvent(
       return t('tickets.events.customerChanged', {
         name: event.customerName ?? t('tickets.noCustomer'),
       });
+    case 'categoryChanged':
+      return t('workflow.categoryChanged', {
+        name: event.categoryName ?? t('workflow.noCategory'),
+      });
     case 'contactChanged':
       return t('tickets.events.contactChanged', {
         name: event.contactName ?? t('customers.noContact'),

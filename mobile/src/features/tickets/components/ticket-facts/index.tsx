@@ -17,6 +17,14 @@ export function TicketFacts({ticket}: {ticket: Ticket}): ReactElement {
           ticket.requesterEmail ??
           t('customers.noContact')}
       </ValueRow>
+      <ValueRow label={t('records.fields.categoryId')}>
+        {ticket.categoryName ?? t('workflow.noCategory')}
+      </ValueRow>
+      {ticket.requiredSkills.length > 0 && (
+        <ValueRow label={t('records.fields.requiredSkills')}>
+          {ticket.requiredSkills.join(', ')}
+        </ValueRow>
+      )}
       <ValueRow label={t('tickets.assignee')}>
         {ticket.assigneeName ?? t('tickets.unassigned')}
       </ValueRow>

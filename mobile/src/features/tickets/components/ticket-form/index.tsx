@@ -17,6 +17,7 @@ import {FormScreen} from '@app/components/form-screen';
 import {SegmentedControl} from '@app/components/segmented-control';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
 import {ContactPickerSheet, CustomerPickerSheet} from '@app/features/customers';
+import {CategoryField} from '@app/features/workflow';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
 import {useFormat} from '@app/i18n/useFormat';
 import {useFormReferences} from '../../hooks/useFormReferences';
@@ -45,19 +46,26 @@ export function TicketForm({
   const {formatDuration} = useFormat();
   const form = useSchemaForm(ticketFieldsSchema, initialValues);
   const {control} = form;
-  const [customerId, contactId, assigneeId, priority, estimatedMinutes] =
-    useWatch({
-      control,
-      name: [
-        'customerId',
-        'contactId',
-        'assigneeId',
-        'priority',
-        'estimatedMinutes',
-      ],
-    });
+  const [
+    customerId,
+    contactId,
+    categoryId,
+    assigneeId,
+    priority,
+    estimatedMinutes,
+  ] = useWatch({
+    control,
+    name: [
+      'customerId',
+      'contactId',
+      'categoryId',
+      'assigneeId',
+      'priority',
+      'estimatedMinutes',
+    ],
+  });
   const {references, customer} = useFormReferences(
-    {customerId, contactId, assigneeId},
+    {customerId, contactId, categoryId, assigneeId},
     ticket,
   );
 
@@ -131,6 +139,10 @@ export function TicketForm({
         label={t('records.fields.description')}
         placeholder={t('tickets.descriptionPlaceholder')}
         kind="multiline"
+      />
+      <CategoryField
+        category={references.category}
+        onChange={nextId => changeFields({categoryId: nextId})}
       />
       <Field label={t('tickets.priority')}>
         <SegmentedControl

@@ -1,0 +1,3 @@
+export * from './category';
+export * from './matchCategory';
+export * from './queries';

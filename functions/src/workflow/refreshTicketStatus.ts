@@ -1,0 +1,40 @@
+import {
+  buildQuery,
+  deriveStatusFields,
+  ticketQueries,
+  type WorkflowStatus,
+} from '@servitakt/domain';
+import {defineJobStep} from '../jobs/jobStep';
+import type {RecordTransaction} from '../records/RecordTransaction';
+import {recordHistory} from '../tickets/recordHistory';
+
+/** Follows the redirects of deleted statuses, because a target may have been deleted too. */
+async function resolveStatus(
+  records: RecordTransaction,
+  statusId: string,
+): Promise<WorkflowStatus> {
+  const status = await records.find('workflowStatuses', statusId);
+  if (status) return status;
+  const {targetStatusId} = await records.get('statusRedirects', statusId);
+  return resolveStatus(records, targetStatusId);
+}
+
+/** Copies `isClosed` to the tickets of a status, or moves them to the target of a deleted one. */
+export const refreshTicketStatusSteps = [
+  defineJobStep(
+    statusId => buildQuery(ticketQueries.tickets, {equals: {statusId}}),
+    async (records, ticket, statusId) => {
+      const status = await resolveStatus(records, statusId);
+      records.update(
+        'tickets',
+        ticket,
+        deriveStatusFields(status, ticket.closedAt ?? records.now),
+      );
+      if (status.id !== statusId) {
+        recordHistory(records, ticket, [
+          {type: 'statusChanged', statusName: status.name},
+        ]);
+      }
+    },
+  ),
+];

@@ -22,7 +22,7 @@ function createAppProject(platform) {
   return {
     ...preset,
     displayName: platform,
-    testMatch: ['<rootDir>/mobile/**/*.test.ts?(x)'],
+    testMatch: ['<rootDir>/(mobile|tests/app)/**/*.test.ts?(x)'],
     resolver: '<rootDir>/tests/resolver.js',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
@@ -46,6 +46,8 @@ function createAppProject(platform) {
 }
 
 module.exports = {
+  // The Firebase SDKs keep connections and timers open after their last use.
+  forceExit: true,
   testTimeout: 60_000,
   projects: [
     {

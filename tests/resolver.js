@@ -8,6 +8,9 @@ const sourceEntryPackages = ['@gorhom/bottom-sheet', 'react-native-sortables'];
 const nodeBuildPattern =
   /^(firebase\/(app|auth|firestore|functions)$|@firebase\/(?!auth$)|@grpc\/)/;
 
+// The app's tests arrange their data through the server code, which needs these Node builds.
+const serverPackagePattern = /^(uuid|jose|node-fetch)$/;
+
 function filterPackage(manifest) {
   if (manifest.name === 'react-native')
     return {...manifest, exports: undefined};
@@ -20,7 +23,9 @@ module.exports = (request, options) =>
   resolveWorklets(request, {
     ...options,
     packageFilter: filterPackage,
-    ...(nodeBuildPattern.test(request) && {
+    ...([nodeBuildPattern, serverPackagePattern].some(pattern =>
+      pattern.test(request),
+    ) && {
       conditions: ['node', 'require', 'default'],
     }),
   });

@@ -18,3 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 60}),
 }));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+// Most waits include a round trip to the emulators.
+require('@testing-library/react-native').configure({asyncUtilTimeout: 20_000});

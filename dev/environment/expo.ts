@@ -89,11 +89,11 @@ export async function startExportedPreview({
     [
       EXPO_CLI,
       'export',
-      'dev/preview',
       '--platform',
       'web',
       '--output-dir',
       outputDirectory,
+      'dev/preview',
     ],
     EXPO_VARIABLES,
   );

@@ -1,7 +1,12 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {createLogin} from '@servitakt/dev/testing/accounts';
 import {fetchSignInCode} from '@servitakt/dev/testing/capturedMail';
-import type {Credentials, Language, User} from '@servitakt/domain';
+import type {
+  CollectionName,
+  Credentials,
+  Language,
+  User,
+} from '@servitakt/domain';
 import {createI18n} from '@servitakt/mobile/src/i18n/createI18n';
 import type {TFunction} from 'i18next';
 
@@ -112,6 +117,32 @@ export class App {
   /** Creates a login for `user` and signs in with it. */
   async signInAs(user: User): Promise<void> {
     await this.signIn(await createLogin(user));
+  }
+
+  async waitForCached(collection: CollectionName): Promise<void> {
+    await this.page.waitForFunction(
+      name =>
+        Object.keys(localStorage).some(key =>
+          key.includes(`"collection":"${name}"`),
+        ),
+      collection,
+    );
+  }
+
+  /** Waits until the prefetched lists are on the device. */
+  async waitForWorkingSet(): Promise<void> {
+    await this.waitForCached('workflowStatuses');
+    await this.waitForCached('customers');
+    await this.waitForCached('tickets');
+  }
+
+  /** Creates a ticket from the Tickets tab and ends on its detail screen. */
+  async createTicket(title: string): Promise<void> {
+    await this.openTab(this.t('navigation.tickets'));
+    await this.tapButton(this.t('tickets.new'));
+    await this.getField(this.t('records.fields.title')).fill(title);
+    await this.tapButton(this.t('tickets.create'));
+    await this.page.getByRole('heading', {name: title}).waitFor();
   }
 
   /** Lasts across reloads, like the dev console's switch. */

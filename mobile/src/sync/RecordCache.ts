@@ -127,7 +127,6 @@ export class RecordCache {
 
   clear(): Promise<void> {
     this.items.clear();
-    this.queryClient.clear();
     return removeItems(this.keyPrefix);
   }
 

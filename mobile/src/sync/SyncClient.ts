@@ -92,6 +92,7 @@ export class SyncClient {
   stop(): void {
     this.sender.stop();
     this.sources.stopAll();
+    this.queryClient.clear();
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 }

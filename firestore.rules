@@ -60,6 +60,10 @@ service cloud.firestore {
         allow read: if isStaff();
       }
 
+      match /invitations/{invitationId} {
+        allow read: if isAdmin();
+      }
+
       match /workflowStatuses/{statusId} {
         allow read: if isStaff();
       }

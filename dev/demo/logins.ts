@@ -5,13 +5,25 @@ export const DEMO_PASSWORD = 'servitakt-demo';
 const DEMO_DOMAIN = 'systemhaus.example';
 
 export type StaffKey =
-  'admin' | 'dispatcher' | 'manager' | 'technician' | 'secondTechnician';
+  | 'admin'
+  | 'dispatcher'
+  | 'manager'
+  | 'technician'
+  | 'secondTechnician'
+  | 'reseller';
 
 export interface DemoLogin {
   name: string;
   role: Role;
   email: string;
   password: string;
+}
+
+export function getDemoAddress(
+  localPart: string,
+  addressSuffix: string,
+): string {
+  return `${localPart}${addressSuffix}@${DEMO_DOMAIN}`;
 }
 
 /** `addressSuffix` is appended to each local part, so that several demo companies can coexist. */
@@ -23,7 +35,7 @@ export function getDemoLogins(addressSuffix = ''): Record<StaffKey, DemoLogin> {
   ): DemoLogin => ({
     name,
     role,
-    email: `${localPart}${addressSuffix}@${DEMO_DOMAIN}`,
+    email: getDemoAddress(localPart, addressSuffix),
     password: DEMO_PASSWORD,
   });
   return {
@@ -32,9 +44,10 @@ export function getDemoLogins(addressSuffix = ''): Record<StaffKey, DemoLogin> {
     dispatcher: buildLogin('Deniz Yilmaz', 'dispatcher', 'deniz.yilmaz'),
     manager: buildLogin('Martin Lorenz', 'manager', 'martin.lorenz'),
     admin: buildLogin('Anke Petersen', 'admin', 'anke.petersen'),
+    reseller: buildLogin('Henrik Petersen', 'reseller', 'henrik.petersen'),
   };
 }
 
 export function getDemoMailboxAddress(addressSuffix = ''): string {
-  return `support${addressSuffix}@${DEMO_DOMAIN}`;
+  return getDemoAddress('support', addressSuffix);
 }

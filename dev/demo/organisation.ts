@@ -1,8 +1,10 @@
-import type {User} from '@servitakt/domain';
+import {buildFieldUpdate, type User} from '@servitakt/domain';
+import {grantResellerRole} from '@servitakt/functions/src/organisation/grantResellerRole';
 import {createDevDependencies} from '../functions/createDevDependencies';
 import {TestTenant} from '../testing/TestTenant';
+import {createDepartment, inviteUser} from '../testing/userFactories';
 import type {DemoClock} from './DemoClock';
-import type {DemoLogin, StaffKey} from './logins';
+import {getDemoAddress, type DemoLogin, type StaffKey} from './logins';
 
 export type DemoStaff = Record<StaffKey, User>;
 
@@ -31,28 +33,57 @@ export async function seedOrganisation(
     }),
   );
 
+  const service = await createDepartment(tenant, 'Service');
+  const infrastructure = await createDepartment(
+    tenant,
+    'Infrastruktur',
+    service.id,
+  );
+  const workplace = await createDepartment(tenant, 'Arbeitsplatz', service.id);
+  await createDepartment(tenant, 'Vertrieb');
+
   async function addStaff(
     login: DemoLogin,
-    skills: string[] = [],
+    fields: Partial<
+      Pick<User, 'departmentId' | 'skills' | 'weeklyCapacityH'>
+    > = {},
   ): Promise<User> {
     const {role, name, email} = login;
-    return tenant.addUser(role, {
+    const user = await tenant.addUser(role, {
       id: await createAuthUser(login),
       name,
       email,
-      skills,
     });
+    await tenant.runCommand('updateUser', buildFieldUpdate(user, fields));
+    return tenant.getRecord('users', user.id);
   }
   const staff = {
     admin: tenant.admin,
-    dispatcher: await addStaff(logins.dispatcher),
+    dispatcher: await addStaff(logins.dispatcher, {departmentId: service.id}),
     manager: await addStaff(logins.manager),
-    technician: await addStaff(logins.technician, ['Netzwerk', 'Server']),
-    secondTechnician: await addStaff(logins.secondTechnician, [
-      'Microsoft 365',
-      'Arbeitsplatz',
-      'Drucker',
-    ]),
+    technician: await addStaff(logins.technician, {
+      departmentId: infrastructure.id,
+      skills: ['Netzwerk', 'Server'],
+    }),
+    secondTechnician: await addStaff(logins.secondTechnician, {
+      departmentId: workplace.id,
+      skills: ['Microsoft 365', 'Arbeitsplatz', 'Drucker'],
+      weeklyCapacityH: 38.5,
+    }),
+    reseller: await grantResellerRole(
+      tenant.dependencies,
+      await addStaff({...logins.reseller, role: 'admin'}),
+    ),
   };
   return {tenant, staff};
+}
+
+export async function seedInvitation(
+  tenant: TestTenant,
+  addressSuffix: string,
+): Promise<void> {
+  await inviteUser(tenant, {
+    name: 'Lena Hoffmann',
+    email: getDemoAddress('lena.hoffmann', addressSuffix),
+  });
 }

@@ -7,7 +7,7 @@ import {
   type DemoLogin,
   type StaffKey,
 } from './logins';
-import {seedOrganisation} from './organisation';
+import {seedInvitation, seedOrganisation} from './organisation';
 import {seedTickets} from './tickets';
 
 export interface DemoCompany {
@@ -33,5 +33,6 @@ export async function seedDemoCompany(
   const customers = await seedCustomers(tenant);
   const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
   await seedTickets({tenant, clock, staff, mailbox, ...customers});
+  await seedInvitation(tenant, addressSuffix);
   return {tenantId: tenant.id, logins, mailboxAddress};
 }

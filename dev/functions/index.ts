@@ -2,6 +2,8 @@ import {createFunctions} from '@servitakt/functions/src/createFunctions';
 import {createDevDependencies} from './createDevDependencies';
 
 export const {
+  answerInvitation,
+  changePassword,
   executeCommands,
   getListPrices,
   requestSignInCode,

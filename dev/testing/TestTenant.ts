@@ -14,6 +14,7 @@ import {
   type Role,
   type User,
 } from '@servitakt/domain';
+import {findUser} from '@servitakt/functions/src/auth/account';
 import type {VerifiedSession} from '@servitakt/functions/src/auth/session';
 import {executeCommands} from '@servitakt/functions/src/commands/executeCommands';
 import type {Dependencies} from '@servitakt/functions/src/dependencies';
@@ -83,6 +84,15 @@ export class TestTenant {
       },
     });
     return new TestTenant(dependencies, user);
+  }
+
+  /** Returns the tenant that `email` has registered through the app. */
+  static async findByAdmin(email: string): Promise<TestTenant> {
+    const dependencies = createDevDependencies();
+    const {uid} = await dependencies.auth.getUserByEmail(email);
+    const admin = await findUser(dependencies.firestore, uid);
+    if (!admin) throw new Error(`email=${email} belongs to no tenant`);
+    return new TestTenant(dependencies, admin);
   }
 
   get id(): string {

@@ -2,18 +2,45 @@ import {randomUUID} from 'node:crypto';
 import {
   NO_DEPARTMENT,
   type Department,
+  type Invitation,
+  type PayloadOf,
   type Role,
   type User,
 } from '@servitakt/domain';
+import {generateEmail} from './accounts';
 import type {TestTenant} from './TestTenant';
 
-export function createDepartment(
+export async function createDepartment(
   tenant: TestTenant,
   name: string,
+  parentId: string | null = null,
 ): Promise<Department> {
-  return tenant.changeRecords(records =>
-    records.create('departments', {id: randomUUID(), name, parentId: null}),
-  );
+  const id = randomUUID();
+  await tenant.runCommand('createDepartment', {id, name, parentId});
+  return tenant.getRecord('departments', id);
+}
+
+export function buildInvitationPayload(
+  fields: Partial<PayloadOf<'inviteUser'>> = {},
+): PayloadOf<'inviteUser'> {
+  return {
+    id: randomUUID(),
+    name: 'Lena Hoffmann',
+    email: generateEmail(),
+    role: 'technician',
+    departmentId: null,
+    customerId: null,
+    ...fields,
+  };
+}
+
+export async function inviteUser(
+  tenant: TestTenant,
+  fields: Partial<PayloadOf<'inviteUser'>> = {},
+): Promise<Invitation> {
+  const payload = buildInvitationPayload(fields);
+  await tenant.runCommand('inviteUser', payload);
+  return tenant.getRecord('invitations', payload.id);
 }
 
 /** Adds a user who sees only a new department and records without one. */

@@ -2,6 +2,8 @@ import {
   codeRequestSchema,
   codeVerificationSchema,
   commandBatchSchema,
+  invitationAnswerSchema,
+  passwordChangeSchema,
 } from '@servitakt/domain';
 import {
   HttpsError,
@@ -17,6 +19,8 @@ import {
 } from 'firebase-functions/firestore';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
 import {z} from 'zod';
+import {answerInvitation} from './auth/answerInvitation';
+import {changePassword} from './auth/changePassword';
 import {getPasswordSession, getVerifiedSession} from './auth/session';
 import {requestSignInCode, verifySignInCode} from './auth/signIn';
 import {executeCommands} from './commands/executeCommands';
@@ -35,8 +39,10 @@ interface FunctionsSetup {
 }
 
 type CallableName =
-  | 'executeCommands'
   | 'getListPrices'
+  | 'answerInvitation'
+  | 'changePassword'
+  | 'executeCommands'
   | 'requestSignInCode'
   | 'verifySignInCode';
 
@@ -75,6 +81,16 @@ export function createFunctions({
   }
 
   return {
+    answerInvitation: createCallable(
+      getPasswordSession,
+      invitationAnswerSchema,
+      answerInvitation,
+    ),
+    changePassword: createCallable(
+      getVerifiedSession,
+      passwordChangeSchema,
+      changePassword,
+    ),
     executeCommands: createCallable(
       getVerifiedSession,
       commandBatchSchema,

@@ -25,6 +25,8 @@ const credentialKey = defineSecret('CREDENTIAL_KEY');
 initializeApp();
 
 export const {
+  answerInvitation,
+  changePassword,
   executeCommands,
   getListPrices,
   requestSignInCode,

@@ -17,6 +17,7 @@ const STAFF = ['technician', 'dispatcher', 'manager', ...ADMINS] as const;
 
 /** The one permission table. The server, the app and the rules tests read it. */
 const rolesByPermission = {
+  editProfile: roleSchema.options,
   readOrganisation: STAFF,
   workTickets: STAFF,
   assignTickets: DISPATCHERS,
@@ -25,12 +26,20 @@ const rolesByPermission = {
   manageCustomers: MANAGERS,
   manageWorkflow: ADMINS,
   manageCompany: ADMINS,
+  manageUsers: ADMINS,
+  manageDepartments: ADMINS,
   manageMailboxes: ADMINS,
   choosePlan: ADMINS,
   readAuditLog: ADMINS,
 } satisfies Record<string, readonly Role[]>;
 
 export type Permission = keyof typeof rolesByPermission;
+
+export const permissions = Object.keys(rolesByPermission) as Permission[];
+
+export function isAdminRole(role: Role): boolean {
+  return ADMINS.some(adminRole => adminRole === role);
+}
 
 export function hasPermission(role: Role, permission: Permission): boolean {
   const roles: readonly Role[] = rolesByPermission[permission];

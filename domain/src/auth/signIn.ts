@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {roleSchema} from '../access/permissions';
+import type {InvitationOffer} from '../organisation/invitation';
 import {
   emailSchema,
   idSchema,
@@ -37,8 +38,28 @@ export const codeVerificationSchema = z.object({
   language: languageSchema,
   /** Used only if the account has no tenant yet. */
   registration: registrationSchema.nullable(),
+  /** The person expects an invitation, so a missing one must not create a trial tenant. */
+  isInvited: z.boolean().optional(),
 });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
+
+export const invitationAnswerSchema = z.object({
+  code: codeSchema,
+  invitationId: idSchema,
+  isAccepted: z.boolean(),
+});
+export type InvitationAnswer = z.infer<typeof invitationAnswerSchema>;
+
+export const passwordChangeSchema = z.object({
+  /** The ID token of a sign-in with the current password. */
+  passwordIdToken: z.string().min(1),
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export interface PasswordChangeResult {
+  customToken: string;
+}
 
 /** The developer claims of the custom token. A password-only session has none. */
 export const sessionClaimsSchema = z.object({
@@ -55,7 +76,11 @@ export type CodeFailure =
   | {kind: 'codeExpired'}
   | {kind: 'codeLocked'; retryAfterSeconds: number}
   | {kind: 'codeNotDelivered'}
-  | {kind: 'accountDeactivated'};
+  | {kind: 'accountDeactivated'}
+  | {kind: 'invitationNotFound'}
+  | {kind: 'invitationExpired'}
+  /** The code is correct and stays valid for the answer. */
+  | {kind: 'invitationUnanswered'; offers: InvitationOffer[]};
 
 export type CodeRequestResult =
   | {isSuccess: true; maskedEmail: string; resendAfterSeconds: number}
@@ -63,6 +88,11 @@ export type CodeRequestResult =
 
 export type CodeVerificationResult =
   | {isSuccess: true; customToken: string}
+  | {isSuccess: false; failure: CodeFailure};
+
+export type InvitationAnswerResult =
+  /** `customToken` is null after declining. */
+  | {isSuccess: true; customToken: string | null}
   | {isSuccess: false; failure: CodeFailure};
 
 export function maskEmail(email: string): string {

@@ -4,6 +4,7 @@ import {companyCommands} from '../company/commands';
 import {customerCommands} from '../customers/commands';
 import {mailCommands} from '../mail/commands';
 import {planCommands} from '../plans/commands';
+import {organisationCommands} from '../organisation/commands';
 import {idSchema, instantSchema} from '../records/fields';
 import {ticketCommands} from '../tickets/commands';
 import {workflowCommands} from '../workflow/commands';
@@ -19,6 +20,7 @@ const commands = {
   ...customerCommands,
   ...mailCommands,
   ...planCommands,
+  ...organisationCommands,
   ...ticketCommands,
   ...workflowCommands,
 };

@@ -2,6 +2,9 @@ import type {PaidPlan} from '../access/plans';
 
 /** A business rule that a command can violate. The app has one message for each. */
 export type Rule =
+  | 'addressAlreadyInvited'
+  | 'addressHasAccount'
+  | 'addressIsMailbox'
   | 'assigneeUnavailable'
   | 'categoryNameInUse'
   | 'holidayExists'
@@ -10,6 +13,13 @@ export type Rule =
   | 'tooManyHolidays'
   | 'tooManyStatuses'
   | 'workflowChanged'
+  | 'departmentCycle'
+  | 'departmentHasChildren'
+  | 'departmentHasCustomers'
+  | 'departmentHasUsers'
+  | 'departmentTooLarge'
+  | 'lastAdmin'
+  | 'roleNotAssignable'
   | 'contactOfOtherCustomer'
   | 'customerNumberInUse'
   | 'mailboxAddressInUse'

@@ -152,8 +152,8 @@ export async function discardCode(
   });
 }
 
-/** Consumes a correct `code` and returns null. Otherwise counts the attempt and returns the failure. */
-export async function consumeCode(
+/** Returns null for a correct `code`, which stays valid. Otherwise counts the attempt and returns the failure. */
+export async function checkCode(
   dependencies: Dependencies,
   transaction: Transaction,
   subject: CodeSubject,
@@ -176,7 +176,6 @@ export async function consumeCode(
       Buffer.from(hashCode(dependencies, subject, code)),
     )
   ) {
-    transaction.delete(reference);
     return null;
   }
   const failedAttemptCount = challenge.failedAttemptCount + 1;
@@ -190,4 +189,17 @@ export async function consumeCode(
         remainingAttempts: MAX_FAILED_ATTEMPTS - failedAttemptCount,
       }
     : buildLockFailure(challenge, now);
+}
+
+/** Like `checkCode`, but a correct `code` is invalid afterwards. */
+export async function consumeCode(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  subject: CodeSubject,
+  code: string,
+): Promise<CodeFailure | null> {
+  const failure = await checkCode(dependencies, transaction, subject, code);
+  if (!failure)
+    transaction.delete(getChallengeReference(dependencies, subject.userId));
+  return failure;
 }

@@ -1,6 +1,8 @@
 import {
+  isInvitationExpired,
   maskEmail,
   sessionClaimsSchema,
+  type CodeFailure,
   type CodeRequest,
   type CodeRequestResult,
   type CodeVerification,
@@ -12,12 +14,14 @@ import type {Dependencies} from '../dependencies';
 import {createTrialTenant} from '../tenants/createTrialTenant';
 import {findUser} from './account';
 import {
+  checkCode,
   consumeCode,
   discardCode,
   issueCode,
   type CodeSubject,
 } from './codeChallenge';
 import {buildCodeMail} from './codeMail';
+import {buildInvitationOffer, listInvitations} from './invitationOffers';
 import type {PasswordSession} from './session';
 
 const DEACTIVATED = {
@@ -73,19 +77,44 @@ export async function requestSignInCode(
   };
 }
 
+/** Returns why an account without a tenant gets no trial tenant, or null if it gets one. */
+async function findInvitationFailure(
+  {firestore, getNow}: Dependencies,
+  email: string,
+  {registration, isInvited}: CodeVerification,
+): Promise<CodeFailure | null> {
+  const invitations = await listInvitations(firestore, email);
+  const offers = await Promise.all(
+    invitations
+      .filter(invitation => !isInvitationExpired(invitation, getNow()))
+      .map(invitation => buildInvitationOffer(firestore, invitation)),
+  );
+  if (offers.length > 0) return {kind: 'invitationUnanswered', offers};
+  if (registration) return null;
+  if (invitations.length > 0) return {kind: 'invitationExpired'};
+  return isInvited ? {kind: 'invitationNotFound'} : null;
+}
+
 export async function verifySignInCode(
   dependencies: Dependencies,
   session: PasswordSession,
-  {code, language, registration}: CodeVerification,
+  verification: CodeVerification,
 ): Promise<CodeVerificationResult> {
+  const {code, language, registration} = verification;
   const {firestore} = dependencies;
   const existingUser = await findUser(firestore, session.userId);
   if (existingUser && !existingUser.active) return DEACTIVATED;
 
   const subject = getCodeSubject(session, existingUser);
-  const failure = await firestore.runTransaction(transaction =>
-    consumeCode(dependencies, transaction, subject, code),
+  const invitationFailure = existingUser
+    ? null
+    : await findInvitationFailure(dependencies, subject.email, verification);
+  const verifyCode = invitationFailure ? checkCode : consumeCode;
+  const codeFailure = await firestore.runTransaction(transaction =>
+    verifyCode(dependencies, transaction, subject, code),
   );
+  // Only a correct code reveals whether the address has invitations.
+  const failure = codeFailure ?? invitationFailure;
   if (failure) return {isSuccess: false, failure};
 
   const user =

@@ -4,6 +4,7 @@ import {companyHandlers} from '../company/handlers';
 import {customerHandlers} from '../customers/handlers';
 import {mailHandlers} from '../mail/handlers';
 import {planHandlers} from '../plans/handlers';
+import {organisationHandlers} from '../organisation/handlers';
 import {ticketHandlers} from '../tickets/handlers';
 import {workflowHandlers} from '../workflow/handlers';
 import type {CommandHandler} from './CommandContext';
@@ -14,6 +15,7 @@ export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
   ...customerHandlers,
   ...mailHandlers,
   ...planHandlers,
+  ...organisationHandlers,
   ...ticketHandlers,
   ...workflowHandlers,
 };

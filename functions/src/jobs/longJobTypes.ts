@@ -5,6 +5,10 @@ import {
 } from '../customers/refreshCustomerCopies';
 import {ticketEventTitleStep} from '../history/eventSteps';
 import {refreshTicketCategorySteps} from '../categories/refreshTicketCategory';
+import {
+  reassignTicketsSteps,
+  refreshAssigneeNameSteps,
+} from '../organisation/assigneeJobs';
 import {refreshTicketScopeSteps} from '../tickets/refreshTicketScope';
 import {refreshTicketStatusSteps} from '../workflow/refreshTicketStatus';
 import type {JobStep} from './jobStep';
@@ -16,6 +20,8 @@ export const stepsByJobType = {
   refreshCustomerScope: refreshCustomerScopeSteps,
   refreshTicketTitle: [ticketEventTitleStep],
   refreshTicketCategory: refreshTicketCategorySteps,
+  reassignTickets: reassignTicketsSteps,
+  refreshAssigneeName: refreshAssigneeNameSteps,
   refreshTicketScope: refreshTicketScopeSteps,
   refreshTicketStatus: refreshTicketStatusSteps,
 } satisfies Record<string, readonly JobStep[]>;

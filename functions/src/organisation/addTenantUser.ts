@@ -1,5 +1,6 @@
 import {
   DEFAULT_WEEKLY_CAPACITY_HOURS,
+  DEFAULT_WORKING_HOURS,
   type Draft,
   type User,
 } from '@servitakt/domain';
@@ -20,7 +21,10 @@ export function addTenantUser(
     customerId: null,
     skills: [],
     weeklyCapacityH: DEFAULT_WEEKLY_CAPACITY_HOURS,
+    workingHours: DEFAULT_WORKING_HOURS,
+    state: null,
     active: true,
+    successorId: null,
     sessionVersion: 1,
     ...fields,
   });

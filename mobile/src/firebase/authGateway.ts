@@ -22,7 +22,11 @@ export interface Session {
 }
 
 export class AuthGateway {
-  constructor(private readonly auth: Auth) {}
+  constructor(
+    private readonly auth: Auth,
+    /** Checks passwords. On `auth`, a password sign-in would replace the session and its claims. */
+    private readonly passwordCheckAuth: Auth,
+  ) {}
 
   async signInWithPassword({email, password}: Credentials): Promise<void> {
     await limitDuration(signInWithEmailAndPassword(this.auth, email, password));
@@ -42,6 +46,16 @@ export class AuthGateway {
       (await user.getIdTokenResult()).claims,
     );
     return {userId: user.uid, tenantId, sessionVersion};
+  }
+
+  /** Returns a token that proves the password to the server, and leaves the session as it is. */
+  async fetchPasswordIdToken({email, password}: Credentials): Promise<string> {
+    const {user} = await limitDuration(
+      signInWithEmailAndPassword(this.passwordCheckAuth, email, password),
+    );
+    const idToken = await user.getIdToken();
+    await signOut(this.passwordCheckAuth);
+    return idToken;
   }
 
   /** Also resolves for an unknown `email`, so that the form does not reveal who has an account. */

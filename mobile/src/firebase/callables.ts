@@ -5,6 +5,10 @@ import type {
   CodeVerificationResult,
   Command,
   CommandBatchResult,
+  InvitationAnswer,
+  InvitationAnswerResult,
+  PasswordChange,
+  PasswordChangeResult,
   ListPrices,
 } from '@servitakt/domain';
 import {
@@ -15,6 +19,8 @@ import {
 import {limitDuration} from './requestError';
 
 interface Callables {
+  answerInvitation: {input: InvitationAnswer; output: InvitationAnswerResult};
+  changePassword: {input: PasswordChange; output: PasswordChangeResult};
   executeCommands: {input: {commands: Command[]}; output: CommandBatchResult};
   getListPrices: {input: null; output: ListPrices};
   requestSignInCode: {input: CodeRequest; output: CodeRequestResult};

@@ -1,7 +1,9 @@
-import {initializeApp} from 'firebase/app';
+import {initializeApp, type FirebaseApp} from 'firebase/app';
 import {
   connectAuthEmulator,
   initializeAuth,
+  inMemoryPersistence,
+  type Auth,
   type Persistence,
 } from 'firebase/auth';
 import {initializeFirestore} from 'firebase/firestore';
@@ -19,6 +21,16 @@ export interface Backend {
   openRecords: (tenantId: string) => RecordGateway;
 }
 
+function createAuth(
+  app: FirebaseApp,
+  persistence: Persistence,
+  authUrl: string | undefined,
+): Auth {
+  const auth = initializeAuth(app, {persistence});
+  if (authUrl) connectAuthEmulator(auth, authUrl, {disableWarnings: true});
+  return auth;
+}
+
 export function createBackend(
   settings: FirebaseSettings,
   persistence: Persistence,
@@ -26,15 +38,19 @@ export function createBackend(
   const {apiKey, projectId, appId, authUrl, firestoreHost, functionsUrl} =
     settings;
   const app = initializeApp({apiKey, projectId, appId});
-  const auth = initializeAuth(app, {persistence});
-  if (authUrl) connectAuthEmulator(auth, authUrl, {disableWarnings: true});
+  const auth = createAuth(app, persistence, authUrl);
+  const passwordCheckAuth = createAuth(
+    initializeApp(app.options, 'passwordCheck'),
+    inMemoryPersistence,
+    authUrl,
+  );
   const database = initializeFirestore(
     app,
     firestoreHost ? {host: firestoreHost, ssl: false} : {},
   );
 
   return {
-    auth: new AuthGateway(auth),
+    auth: new AuthGateway(auth, passwordCheckAuth),
     callFunction: createFunctionCaller(getFunctions(app, REGION), functionsUrl),
     openRecords: tenantId => new RecordGateway(database, tenantId),
   };

@@ -16,6 +16,14 @@ import {
 } from '@app/features/notifications';
 import {PlanScreen} from '@app/features/plans';
 import {SearchScreen} from '@app/features/search';
+import {
+  DepartmentsScreen,
+  RolesScreen,
+  TeamScreen,
+  UserDetailScreen,
+  UserEditScreen,
+  UserInviteScreen,
+} from '@app/features/organisation';
 import {ProfileScreen, SettingsScreen} from '@app/features/settings';
 import {SyncScreen} from '@app/features/sync';
 import {
@@ -83,6 +91,20 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="UserInvite" component={UserInviteScreen} />
+      <Stack.Screen
+        name="UserDetail"
+        component={UserDetailScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="UserEdit"
+        component={UserEditScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen name="Departments" component={DepartmentsScreen} />
+      <Stack.Screen name="Roles" component={RolesScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
     </Stack.Navigator>
   );

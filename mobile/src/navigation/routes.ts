@@ -38,6 +38,12 @@ export type StackRoutes = {
   Search: undefined;
   Settings: undefined;
   Profile: undefined;
+  Team: undefined;
+  UserInvite: undefined;
+  UserDetail: {userId: string};
+  UserEdit: {userId: string};
+  Departments: undefined;
+  Roles: undefined;
   Sync: undefined;
 };
 

@@ -25,6 +25,9 @@ export class LiveSources {
 
   subscribe(source: Source): Unsubscribe {
     const hash = getSourceHash(source);
+    // Access can return, for example when a department moves back.
+    if (this.cache.getResult(source)?.status === 'forbidden')
+      this.restart(source);
     const subscription = this.subscriptions.get(hash) ?? {
       listener: this.createListener(source),
       subscriberCount: 0,

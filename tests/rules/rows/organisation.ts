@@ -24,5 +24,13 @@ export const organisationRows: Rows = {
     buildDocument: () => ({id: DEPARTMENT_ID, parentId: null}),
     changes: {parentId: 'sales'},
   },
+  invitations: {
+    buildDocument: () => ({id: 'invitation', role: 'technician'}),
+    changes: {role: 'admin'},
+  },
+  invitationAddresses: {
+    buildDocument: ({ownerId}) => ({id: ownerId}),
+    changes: {email: 'other@systemhaus.example'},
+  },
   preferences: preferencesRow,
 };

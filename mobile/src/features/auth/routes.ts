@@ -1,5 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Registration} from '@servitakt/domain';
+import type {InvitationOffer, Registration} from '@servitakt/domain';
 
 export interface SentCode {
   maskedEmail: string;
@@ -9,8 +9,18 @@ export interface SentCode {
 export type AuthRoutes = {
   SignIn: undefined;
   Register: undefined;
+  Join: undefined;
   ResetPassword: {email: string};
-  Code: {sentCode: SentCode; registration: Registration | null};
+  Code: {
+    sentCode: SentCode;
+    registration: Registration | null;
+    isInvited?: boolean;
+  };
+  Invitation: {
+    code: string;
+    offers: InvitationOffer[];
+    registration: Registration | null;
+  };
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> =

@@ -3,7 +3,10 @@ import type {ParseKeys} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Gem from 'lucide-react-native/icons/gem';
+import Network from 'lucide-react-native/icons/network';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import type {ParameterlessRoute} from '@app/navigation/routes';
 import type {Tone} from '@app/theme';
 
@@ -33,6 +36,32 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     tone: 'info',
     titleKey: 'settings.profile',
     hintKey: 'settings.profileHint',
+  },
+  {
+    group: 'team',
+    route: 'Team',
+    icon: Users,
+    tone: 'success',
+    titleKey: 'organisation.team',
+    hintKey: 'organisation.teamHint',
+    permission: 'manageUsers',
+  },
+  {
+    group: 'team',
+    route: 'Departments',
+    icon: Network,
+    tone: 'progress',
+    titleKey: 'organisation.departments',
+    hintKey: 'organisation.departmentsHint',
+    permission: 'manageDepartments',
+  },
+  {
+    group: 'team',
+    route: 'Roles',
+    icon: ShieldCheck,
+    tone: 'warning',
+    titleKey: 'organisation.roles',
+    hintKey: 'organisation.rolesHint',
   },
   {
     group: 'personal',

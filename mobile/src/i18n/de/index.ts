@@ -13,6 +13,7 @@ import navigation from './navigation.json';
 import organisation from './organisation.json';
 import notifications from './notifications.json';
 import plans from './plans.json';
+import permissions from './permissions.json';
 import records from './records.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -38,6 +39,7 @@ export const de = {
   organisation,
   notifications,
   plans,
+  permissions,
   records,
   search,
   settings,

@@ -1,4 +1,9 @@
-import type {Credentials, Registration} from '@servitakt/domain';
+import type {
+  CodeVerification,
+  Credentials,
+  InvitationAnswer,
+  InvitationOffer,
+} from '@servitakt/domain';
 import {getErrorKind, limitDuration} from '@app/firebase/requestError';
 import {useLanguage} from '@app/i18n/useFormat';
 import {useDependencies} from '@app/providers/DependenciesContext';
@@ -6,15 +11,16 @@ import {useSessionStore} from '@app/store/session.store';
 import {CodeError} from '../describeAuthError';
 import type {SentCode} from '../routes';
 
+type Verification = Omit<CodeVerification, 'language'>;
+
 /** Each step rejects after 15 s in all, however many requests it needs. */
 interface AuthSteps {
   signIn: (credentials: Credentials) => Promise<SentCode>;
   register: (credentials: Credentials) => Promise<SentCode>;
   requestCode: () => Promise<SentCode>;
-  verifyCode: (
-    code: string,
-    registration: Registration | null,
-  ) => Promise<void>;
+  /** Resolves to the invitations that await an answer. If there are none, the session has started. */
+  verifyCode: (verification: Verification) => Promise<InvitationOffer[]>;
+  answerInvitation: (answer: InvitationAnswer) => Promise<void>;
   requestPasswordReset: (email: string) => Promise<void>;
 }
 
@@ -45,20 +51,33 @@ export function useAuthSteps(): AuthSteps {
     }
   }
 
-  async function verifyCode(
-    code: string,
-    registration: Registration | null,
-  ): Promise<void> {
-    const result = await callFunction('verifySignInCode', {
-      code,
-      language,
-      registration,
-    });
-    if (!result.isSuccess) throw new CodeError(result.failure);
+  async function startSession(customToken: string): Promise<void> {
     useSessionStore.setState({
-      session: await auth.signInWithToken(result.customToken),
+      session: await auth.signInWithToken(customToken),
       lastEnd: null,
     });
+  }
+
+  async function verifyCode(
+    verification: Verification,
+  ): Promise<InvitationOffer[]> {
+    const result = await callFunction('verifySignInCode', {
+      ...verification,
+      language,
+    });
+    if (result.isSuccess) {
+      await startSession(result.customToken);
+      return [];
+    }
+    if (result.failure.kind === 'invitationUnanswered')
+      return result.failure.offers;
+    throw new CodeError(result.failure);
+  }
+
+  async function answerInvitation(answer: InvitationAnswer): Promise<void> {
+    const result = await callFunction('answerInvitation', answer);
+    if (!result.isSuccess) throw new CodeError(result.failure);
+    if (result.customToken) await startSession(result.customToken);
   }
 
   return {
@@ -67,8 +86,8 @@ export function useAuthSteps(): AuthSteps {
     register: credentials =>
       limitDuration(createOrResumeAccount(credentials).then(requestCode)),
     requestCode,
-    verifyCode: (code, registration) =>
-      limitDuration(verifyCode(code, registration)),
+    verifyCode: verification => limitDuration(verifyCode(verification)),
+    answerInvitation: answer => limitDuration(answerInvitation(answer)),
     requestPasswordReset: email => auth.requestPasswordReset(email, language),
   };
 }

@@ -16,13 +16,25 @@ export function CodeScreen({
   route,
 }: AuthScreenProps<'Code'>): ReactElement {
   const {t} = useTranslation();
-  const {sentCode, registration} = route.params;
+  const {sentCode, registration, isInvited = false} = route.params;
   const {requestCode, verifyCode} = useAuthSteps();
   const {isBusy, error, runRequest} = useAuthRequest();
   const [code, setCode] = useState('');
 
   function submitCode(completeCode: string): void {
-    void runRequest(() => verifyCode(completeCode, registration));
+    void runRequest(async () => {
+      const offers = await verifyCode({
+        code: completeCode,
+        registration,
+        isInvited,
+      });
+      if (offers.length > 0)
+        navigation.navigate('Invitation', {
+          code: completeCode,
+          offers,
+          registration,
+        });
+    });
   }
 
   function changeCode(nextCode: string): void {

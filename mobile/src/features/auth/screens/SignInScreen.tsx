@@ -75,6 +75,11 @@ export function SignInScreen({
         variant="secondary"
         onPress={() => navigation.navigate('Register')}
       />
+      <Button
+        label={t('auth.wasInvited')}
+        variant="secondary"
+        onPress={() => navigation.navigate('Join')}
+      />
     </AuthLayout>
   );
 }

@@ -1,10 +1,8 @@
-import {buildQuery, organisationQueries, type User} from '@servitakt/domain';
+import type {User} from '@servitakt/domain';
 import {useRecords, type RecordList} from '@app/sync';
+import {buildStaffQuery} from '../queries';
 
-const ACTIVE_USERS_QUERY = buildQuery(organisationQueries.users, {
-  equals: {active: true},
-});
-
+/** The active staff, without portal users. */
 export function useActiveUsers(): RecordList<User> {
-  return useRecords(ACTIVE_USERS_QUERY);
+  return useRecords(buildStaffQuery(true));
 }

@@ -1,13 +1,23 @@
 import {displayPreferencesSchema} from '@servitakt/domain';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Avatar} from '@app/components/avatar';
 import {Field} from '@app/components/field';
-import {RowGroup, ValueRow} from '@app/components/list-row';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow, RowGroup, ValueRow} from '@app/components/list-row';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {Section} from '@app/components/section';
 import {SegmentedControl} from '@app/components/segmented-control';
+import {ConfirmSheet} from '@app/components/sheet/ConfirmSheet';
+import {useToggle} from '@app/hooks/useToggle';
 import {useAccount} from '@app/providers/AccountContext';
 import {useDisplayStore} from '@app/store/display.store';
+import {useOnlineCommand} from '@app/sync';
+import {NameSheet} from '../components/name-sheet';
+import {PasswordSheet} from '../components/password-sheet';
 import {useSavePreferences} from '../hooks/usePreferences';
 
 export function ProfileScreen(): ReactElement {
@@ -15,10 +25,25 @@ export function ProfileScreen(): ReactElement {
   const {user, tenant} = useAccount();
   const {language, theme} = useDisplayStore();
   const savePreferences = useSavePreferences();
+  const runCommand = useOnlineCommand();
+  const nameChange = useToggle();
+  const passwordChange = useToggle();
+  const revocation = useToggle();
 
   return (
     <Screen title={t('settings.profile')}>
       <ScrollBody>
+        <RowGroup>
+          <ListRow
+            leading={<Avatar name={user.name} size={56} />}
+            title={user.name}
+            subtitle={user.email}
+          />
+          <ValueRow label={t('settings.role')}>
+            {t(`common.roles.${user.role}`)}
+          </ValueRow>
+          <ValueRow label={t('settings.company')}>{tenant.name}</ValueRow>
+        </RowGroup>
         <Section title={t('settings.display')}>
           <Field label={t('records.fields.language')}>
             <SegmentedControl
@@ -41,15 +66,38 @@ export function ProfileScreen(): ReactElement {
         </Section>
         <Section title={t('settings.account')}>
           <RowGroup>
-            <ValueRow label={t('common.name')}>{user.name}</ValueRow>
-            <ValueRow label={t('common.email')}>{user.email}</ValueRow>
-            <ValueRow label={t('settings.role')}>
-              {t(`common.roles.${user.role}`)}
-            </ValueRow>
-            <ValueRow label={t('settings.company')}>{tenant.name}</ValueRow>
+            <ListRow
+              leading={<IconTile icon={Pencil} />}
+              title={t('settings.changeName')}
+              onPress={nameChange.open}
+            />
+            <ListRow
+              leading={<IconTile icon={KeyRound} tone="warning" />}
+              title={t('settings.changePassword')}
+              onPress={passwordChange.open}
+            />
+            <ListRow
+              leading={<IconTile icon={LogOut} tone="danger" />}
+              title={t('settings.signOutEverywhere')}
+              subtitle={t('settings.signOutEverywhereHint')}
+              onPress={revocation.open}
+            />
           </RowGroup>
         </Section>
       </ScrollBody>
+      {nameChange.isOpen && <NameSheet onClose={nameChange.close} />}
+      {passwordChange.isOpen && (
+        <PasswordSheet onClose={passwordChange.close} />
+      )}
+      {revocation.isOpen && (
+        <ConfirmSheet
+          title={t('settings.signOutEverywhereTitle')}
+          message={t('settings.signOutEverywhereMessage')}
+          confirmLabel={t('settings.signOutEverywhere')}
+          onConfirm={() => void runCommand('revokeOwnSessions', {})}
+          onClose={revocation.close}
+        />
+      )}
     </Screen>
   );
 }

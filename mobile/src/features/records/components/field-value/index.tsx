@@ -1,6 +1,11 @@
-import {isInstantField, NO_DEPARTMENT} from '@servitakt/domain';
+import {
+  isInstantField,
+  NO_DEPARTMENT,
+  type WorkingHours,
+} from '@servitakt/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {describeWorkingHours} from '@app/i18n/describeWorkingHours';
 import {useFormat} from '@app/i18n/useFormat';
 import {useRecord} from '@app/sync';
 import {formatListValue} from '../../formatListValue';
@@ -10,7 +15,9 @@ const COLLECTION_BY_FIELD = {
   contactId: 'contacts',
   customerId: 'customers',
   departmentId: 'departments',
+  parentId: 'departments',
   statusId: 'workflowStatuses',
+  successorId: 'users',
 } as const;
 
 /** The translation group that names each value of an enum field. */
@@ -19,6 +26,8 @@ const GROUP_BY_FIELD: Record<string, string> = {
   plan: 'common.plans',
   requestedPlan: 'common.plans',
   priority: 'tickets.priorities',
+  role: 'common.roles',
+  state: 'common.states',
   theme: 'settings.themes',
   type: 'customers.types',
 };
@@ -55,6 +64,8 @@ export function FieldValue({
       ? t('common.hours', {duration: formatDuration(value)})
       : String(value);
   }
+  if (field === 'workingHours' && value)
+    return describeWorkingHours(t, value as WorkingHours);
   if (Array.isArray(value) && value.length > 0)
     return formatListValue(field, value);
   if (

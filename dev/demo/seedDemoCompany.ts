@@ -1,4 +1,5 @@
 import {connectMailbox} from '../mail/connectMailbox';
+import {seedCompany} from './company';
 import {seedCustomers} from './customers';
 import {DemoClock} from './DemoClock';
 import {
@@ -30,6 +31,7 @@ export async function seedDemoCompany(
   clock.setTime({weekdaysAgo: 11, hour: 9, minute: 0});
 
   const {tenant, staff} = await seedOrganisation(clock, logins);
+  await seedCompany(tenant);
   const customers = await seedCustomers(tenant);
   const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
   await seedTickets({tenant, clock, staff, mailbox, ...customers});

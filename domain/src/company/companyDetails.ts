@@ -8,7 +8,7 @@ import {
 
 const germanVatIdSchema = z
   .string()
-  .overwrite(vatId => vatId.replace(/\s/g, '').toUpperCase())
+  .overwrite(vatId => vatId.replace(/[\s.-]/g, '').toUpperCase())
   .regex(/^DE\d{9}$/);
 
 /** 10 or 11 digits in a state's format, or 13 in the federal format. */

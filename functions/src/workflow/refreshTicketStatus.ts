@@ -4,6 +4,7 @@ import {
   ticketQueries,
   type WorkflowStatus,
 } from '@servitakt/domain';
+import {recordTicketClosure} from '../history/recordCustomerEvent';
 import {defineJobStep} from '../jobs/jobStep';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {recordHistory} from '../tickets/recordHistory';
@@ -30,6 +31,8 @@ export const refreshTicketStatusSteps = [
         ticket,
         deriveStatusFields(status, ticket.closedAt ?? records.now),
       );
+      if (status.isClosed && !ticket.isClosed)
+        recordTicketClosure(records, ticket);
       if (status.id !== statusId) {
         recordHistory(records, ticket, [
           {type: 'statusChanged', statusName: status.name},

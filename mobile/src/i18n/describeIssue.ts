@@ -29,6 +29,10 @@ export function describeIssue(
       if (issue.path?.includes('mobilePhone')) return t('validation.phone');
       if (issue.path?.includes('mailDomain')) return t('validation.mailDomain');
       if (issue.path?.includes('number')) return t('validation.digits');
+      if (issue.path?.includes('postalCode'))
+        return t('company.invalid.postalCode');
+      if (issue.path?.includes('taxNumber'))
+        return t('company.invalid.taxNumber');
       if (issue.path?.includes('vatId')) return t('validation.vatId');
       return t('validation.invalid');
     default:

@@ -16,6 +16,7 @@ const MOMENT_LOCALES = {de: 'de', en: 'en-gb'};
 const PATTERNS = {
   de: {
     weekday: 'dd',
+    shortMonth: 'MMM',
     dayOfMonth: 'D',
     shortDate: 'D. MMM',
     date: 'D. MMM YYYY',
@@ -24,6 +25,7 @@ const PATTERNS = {
   },
   en: {
     weekday: 'ddd',
+    shortMonth: 'MMM',
     dayOfMonth: 'D',
     shortDate: 'D MMM',
     date: 'D MMM YYYY',
@@ -38,6 +40,7 @@ export interface Format {
     date: number | CalendarDay,
     pattern?: keyof (typeof PATTERNS)['de'],
   ) => string;
+  formatTime: (instant: number) => string;
   formatDateTime: (instant: number) => string;
   /** The time alone on the day of `now`, otherwise with the date. */
   formatTimestamp: (instant: number, now: number) => string;
@@ -53,6 +56,7 @@ function createFormat(language: Language, t: TFunction): Format {
 
   return {
     formatDate: (date, pattern = 'date') => formatWith(date, patterns[pattern]),
+    formatTime: instant => formatWith(instant, 'HH:mm'),
     formatDateTime: instant => formatWith(instant, `${patterns.date}, HH:mm`),
     formatTimestamp: (instant, now) => {
       if (moment(instant).isSame(now, 'day'))

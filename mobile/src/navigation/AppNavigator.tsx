@@ -1,5 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {AuditEntryScreen, AuditLogScreen} from '@app/features/audit';
+import {CompanyScreen, HolidaysScreen} from '@app/features/company';
 import {
   ContactDetailScreen,
   CustomerDetailScreen,
@@ -31,6 +33,15 @@ import {
   TicketDetailScreen,
   TicketEditScreen,
 } from '@app/features/tickets';
+import {
+  CategoriesScreen,
+  CategoryCreateScreen,
+  CategoryEditScreen,
+  StatusCreateScreen,
+  StatusEditScreen,
+  WorkflowScreen,
+} from '@app/features/workflow';
+import {PermissionGate} from './PermissionGate';
 import type {StackRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -106,6 +117,53 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen name="Departments" component={DepartmentsScreen} />
       <Stack.Screen name="Roles" component={RolesScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Group
+        screenLayout={({children}) => (
+          <PermissionGate permission="manageWorkflow" titleKey="settings.title">
+            {children}
+          </PermissionGate>
+        )}>
+        <Stack.Screen name="Workflow" component={WorkflowScreen} />
+        <Stack.Screen name="StatusCreate" component={StatusCreateScreen} />
+        <Stack.Screen
+          name="StatusEdit"
+          component={StatusEditScreen}
+          getId={getRouteId}
+        />
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="CategoryCreate" component={CategoryCreateScreen} />
+        <Stack.Screen
+          name="CategoryEdit"
+          component={CategoryEditScreen}
+          getId={getRouteId}
+        />
+      </Stack.Group>
+      <Stack.Group
+        screenLayout={({children}) => (
+          <PermissionGate permission="manageCompany" titleKey="settings.title">
+            {children}
+          </PermissionGate>
+        )}>
+        <Stack.Screen name="Company" component={CompanyScreen} />
+        <Stack.Screen name="Holidays" component={HolidaysScreen} />
+      </Stack.Group>
+      <Stack.Group
+        screenLayout={({children}) => (
+          <PermissionGate permission="readAuditLog" titleKey="audit.title">
+            {children}
+          </PermissionGate>
+        )}>
+        <Stack.Screen
+          name="AuditLog"
+          component={AuditLogScreen}
+          getId={getRouteId}
+        />
+        <Stack.Screen
+          name="AuditEntry"
+          component={AuditEntryScreen}
+          getId={getRouteId}
+        />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

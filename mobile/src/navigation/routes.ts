@@ -37,6 +37,16 @@ export type StackRoutes = {
   ContactEdit: {contactId: string};
   Search: undefined;
   Settings: undefined;
+  Workflow: undefined;
+  StatusCreate: undefined;
+  StatusEdit: {statusId: string};
+  Categories: undefined;
+  CategoryCreate: undefined;
+  CategoryEdit: {categoryId: string};
+  Company: undefined;
+  Holidays: undefined;
+  AuditLog: {entity?: string; entityId?: string} | undefined;
+  AuditEntry: {entryId: string};
   Profile: undefined;
   Team: undefined;
   UserInvite: undefined;
@@ -51,7 +61,7 @@ export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
 
 export type ParameterlessRoute = {
-  [Name in keyof StackRoutes]: StackRoutes[Name] extends undefined
+  [Name in keyof StackRoutes]: undefined extends StackRoutes[Name]
     ? Name
     : never;
 }[keyof StackRoutes];

@@ -2,6 +2,7 @@ import {createStyles, space} from '@app/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   bar: {
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingTop: 10,
     borderTopWidth: 1,

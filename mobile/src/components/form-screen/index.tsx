@@ -32,6 +32,10 @@ interface Props<Input extends FieldValues, Output> {
   onSave: (values: Output) => Promise<boolean>;
   /** Goes back by default. */
   onSaved?: () => void;
+  /** Stays visible above the save button. */
+  notice?: ReactNode;
+  /** Renders actions below the fields. `leaveScreen` closes the form without asking, as after a deletion. */
+  renderFooter?: (leaveScreen: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -43,6 +47,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   isAllowedWhileReadOnly = false,
   onSave,
   onSaved,
+  notice,
+  renderFooter,
   children,
 }: Props<Input, Output>): ReactElement {
   const {t} = useTranslation();
@@ -59,11 +65,14 @@ export function FormScreen<Input extends FieldValues, Output>({
     else setBlockedAction(action);
   });
 
-  async function saveValues(values: Output): Promise<void> {
-    if (isSaved.current || !(await onSave(values))) return;
+  function leaveScreen(): void {
     isSaved.current = true;
     if (onSaved) onSaved();
     else navigation.goBack();
+  }
+
+  async function saveValues(values: Output): Promise<void> {
+    if (!isSaved.current && (await onSave(values))) leaveScreen();
   }
 
   if (isBlocked)
@@ -75,8 +84,10 @@ export function FormScreen<Input extends FieldValues, Output>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {children}
+        {renderFooter?.(leaveScreen)}
       </KeyboardAwareScrollView>
       <BottomBar>
+        {notice}
         <Button
           label={saveLabel ?? t('common.save')}
           isBusy={isSubmitting}

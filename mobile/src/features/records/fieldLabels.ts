@@ -8,6 +8,13 @@ export function isDisplayedField(field: string): field is DisplayedField {
   return field in de.records.fields;
 }
 
+/** Returns the displayed fields of `values`, in the order of their labels in records.json. */
+export function listDisplayedFields(values: object): DisplayedField[] {
+  return Object.keys(de.records.fields)
+    .filter(isDisplayedField)
+    .filter(field => field in values);
+}
+
 export function getFieldLabel(t: TFunction, field: DisplayedField): string {
   return t(`records.fields.${field}`);
 }

@@ -1,2 +1,7 @@
 export {FieldValue} from './components/field-value';
-export {getFieldLabel, isDisplayedField} from './fieldLabels';
+export {
+  getFieldLabel,
+  isDisplayedField,
+  listDisplayedFields,
+  type DisplayedField,
+} from './fieldLabels';

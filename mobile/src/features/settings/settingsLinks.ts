@@ -2,11 +2,16 @@ import type {Permission} from '@servitakt/domain';
 import type {ParseKeys} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building-2';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gem from 'lucide-react-native/icons/gem';
 import Network from 'lucide-react-native/icons/network';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Tags from 'lucide-react-native/icons/tags';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type {ParameterlessRoute} from '@app/navigation/routes';
 import type {Tone} from '@app/theme';
 
@@ -70,6 +75,51 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     tone: 'warning',
     titleKey: 'notifications.title',
     hintKey: 'notifications.settingsHint',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'Workflow',
+    icon: Workflow,
+    tone: 'info',
+    titleKey: 'workflow.title',
+    hintKey: 'workflow.settingsHint',
+    permission: 'manageWorkflow',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'Categories',
+    icon: Tags,
+    tone: 'progress',
+    titleKey: 'workflow.categories',
+    hintKey: 'workflow.categoriesHint',
+    permission: 'manageWorkflow',
+  },
+  {
+    group: 'company',
+    route: 'Company',
+    icon: Building,
+    tone: 'success',
+    titleKey: 'company.title',
+    hintKey: 'company.settingsHint',
+    permission: 'manageCompany',
+  },
+  {
+    group: 'company',
+    route: 'Holidays',
+    icon: CalendarDays,
+    tone: 'warning',
+    titleKey: 'company.holidays',
+    hintKey: 'company.holidaysHint',
+    permission: 'manageCompany',
+  },
+  {
+    group: 'company',
+    route: 'AuditLog',
+    icon: ScrollText,
+    tone: 'neutral',
+    titleKey: 'audit.title',
+    hintKey: 'audit.settingsHint',
+    permission: 'readAuditLog',
   },
   {
     group: 'company',

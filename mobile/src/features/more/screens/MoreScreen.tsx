@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Timer from 'lucide-react-native/icons/timer';
@@ -15,13 +16,14 @@ import {Tile, TileGrid} from '@app/components/tile-grid';
 import {ALL_CUSTOMERS_QUERY} from '@app/features/customers';
 import {ModuleTile} from '@app/features/plans';
 import {OPEN_TICKETS_QUERY} from '@app/features/tickets';
-import {useAccount} from '@app/providers/AccountContext';
+import {useAccount, usePermission} from '@app/providers/AccountContext';
 import {formatCount, useQueueEntries, useTotals} from '@app/sync';
 
 export function MoreScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {user, tenant} = useAccount();
+  const canReadAuditLog = usePermission('readAuditLog');
   const openTickets = useTotals(OPEN_TICKETS_QUERY);
   const customers = useTotals(ALL_CUSTOMERS_QUERY);
   const unsentCount = useQueueEntries().length;
@@ -79,6 +81,15 @@ export function MoreScreen(): ReactElement {
               caption={t('more.settingsCaption')}
               onPress={() => navigation.navigate('Settings')}
             />
+            {canReadAuditLog && (
+              <Tile
+                icon={ScrollText}
+                tone="neutral"
+                label={t('audit.shortTitle')}
+                caption={t('audit.settingsHint')}
+                onPress={() => navigation.navigate('AuditLog')}
+              />
+            )}
             <Tile
               icon={RefreshCw}
               tone="warning"

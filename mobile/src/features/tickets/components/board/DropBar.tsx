@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Text} from '@app/components/text';
+import {getStatusAppearance} from '@app/features/workflow';
 import {useTheme} from '@app/theme';
-import {getStatusAppearance} from '../../appearance';
 import {splitIntoRows} from './geometry';
 import {useStyles} from './styles';
 

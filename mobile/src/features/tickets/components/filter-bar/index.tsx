@@ -9,9 +9,8 @@ import {LoadMoreButton} from '@app/components/load-state/LoadMoreButton';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
 import {CustomerPickerSheet} from '@app/features/customers';
 import {useActiveUsers} from '@app/features/organisation';
-import {useWorkflow} from '@app/features/workflow';
+import {getStatusAppearance, useWorkflow} from '@app/features/workflow';
 import {formatCount, useTotals} from '@app/sync';
-import {getStatusAppearance} from '../../appearance';
 import {
   FILTER_FIELDS,
   useFilterLabels,

@@ -4,8 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconTile} from '@app/components/icon-tile';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
-import {useWorkflow} from '@app/features/workflow';
-import {getStatusAppearance} from '../../appearance';
+import {getStatusAppearance, useWorkflow} from '@app/features/workflow';
 import {getTicketLabel} from '../../describeTicket';
 import {useTicketCommands} from '../../hooks/useTicketCommands';
 

@@ -1,0 +1,116 @@
+import {
+  buildQuery,
+  collectionDefinitions,
+  collectionNames,
+  organisationQueries,
+  type AuditEntry,
+} from '@servitakt/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LoadMoreButton} from '@app/components/load-state/LoadMoreButton';
+import {OptionSheet} from '@app/components/sheet/OptionSheet';
+import {useRecords, type RecordList} from '@app/sync';
+import type {AuditFilter} from '../../auditFilter';
+import {getKindLabel} from '../../describeEntry';
+import {ActorAvatar} from '../entry-row';
+
+/** Includes deactivated users, whose entries remain. */
+const ALL_USERS_QUERY = buildQuery(organisationQueries.users);
+
+const FILTERABLE_COLLECTIONS = collectionNames.filter(name => {
+  const {isUnaudited, isOwnerWritable, readableBy} =
+    collectionDefinitions[name];
+  const isBusinessData = !isUnaudited && !isOwnerWritable;
+  return isBusinessData && readableBy !== 'server' && name !== 'auditEntries';
+});
+
+interface Props {
+  filter: AuditFilter;
+  onChange: (values: AuditFilter) => void;
+  onClose: () => void;
+}
+
+export function PersonSheet({filter, onChange, onClose}: Props): ReactElement {
+  const {t} = useTranslation();
+  const users = useRecords(ALL_USERS_QUERY);
+  return (
+    <OptionSheet<AuditFilter['userId']>
+      title={t('audit.person')}
+      options={[
+        {value: undefined, label: t('common.all')},
+        {
+          value: null,
+          label: t('audit.system'),
+          leading: <ActorAvatar name={null} />,
+        },
+        ...users.rows.map(({id, name, role}) => ({
+          value: id,
+          label: name,
+          hint: t(`common.roles.${role}`),
+          leading: <ActorAvatar name={name} />,
+        })),
+      ]}
+      selectedValue={filter.userId}
+      onSelect={userId => onChange({userId})}
+      onClose={onClose}
+      footer={<LoadMoreButton list={users} />}
+    />
+  );
+}
+
+export function KindSheet({filter, onChange, onClose}: Props): ReactElement {
+  const {t} = useTranslation();
+  const options = FILTERABLE_COLLECTIONS.map(value => ({
+    value,
+    label: getKindLabel(t, value),
+  })).sort((left, right) => left.label.localeCompare(right.label));
+  return (
+    <OptionSheet<AuditFilter['entity']>
+      title={t('audit.kind')}
+      options={[{value: undefined, label: t('common.all')}, ...options]}
+      selectedValue={filter.entity}
+      onSelect={entity => onChange({entity, entityId: undefined})}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Offers the named records among the loaded `entries`. */
+export function RecordSheet({
+  filter,
+  entries,
+  onChange,
+  onClose,
+}: Props & {entries: RecordList<AuditEntry>}): ReactElement {
+  const {t} = useTranslation();
+  const newestEntries = entries.rows.filter(
+    (entry, _index, rows) =>
+      entry.entityLabel !== null &&
+      entry === rows.find(({entityId}) => entityId === entry.entityId),
+  );
+  return (
+    <OptionSheet<AuditFilter['entityId']>
+      isTall
+      title={t('audit.record')}
+      options={[
+        {value: undefined, label: t('common.all')},
+        ...newestEntries.map(({entity, entityId, entityLabel}) => ({
+          value: entityId,
+          label: entityLabel ?? '',
+          hint: getKindLabel(t, entity),
+        })),
+      ]}
+      selectedValue={filter.entityId}
+      onSelect={entityId =>
+        onChange({
+          entityId,
+          entity:
+            newestEntries.find(entry => entry.entityId === entityId)?.entity ??
+            filter.entity,
+        })
+      }
+      onClose={onClose}
+      footer={<LoadMoreButton list={entries} />}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export {AuditEntryScreen} from './screens/AuditEntryScreen';
+export {AuditLogScreen} from './screens/AuditLogScreen';

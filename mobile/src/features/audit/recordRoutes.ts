@@ -1,0 +1,29 @@
+import type {StackRoutes} from '@app/navigation/routes';
+
+type Route = {
+  [Name in keyof StackRoutes]: [screen: Name, params: StackRoutes[Name]];
+}[keyof StackRoutes];
+
+/** Returns the screen of the record `id` in the collection `entity`, or null if it has none. */
+export function getRecordRoute(entity: string, id: string): Route | null {
+  switch (entity) {
+    case 'tickets':
+      return ['TicketDetail', {ticketId: id}];
+    case 'customers':
+      return ['CustomerDetail', {customerId: id}];
+    case 'contacts':
+      return ['ContactDetail', {contactId: id}];
+    case 'users':
+      return ['UserDetail', {userId: id}];
+    case 'departments':
+      return ['Departments', undefined];
+    case 'workflowStatuses':
+      return ['StatusEdit', {statusId: id}];
+    case 'ticketCategories':
+      return ['CategoryEdit', {categoryId: id}];
+    case 'tenants':
+      return ['Company', undefined];
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,2 @@
+export {CompanyScreen} from './screens/CompanyScreen';
+export {HolidaysScreen} from './screens/HolidaysScreen';

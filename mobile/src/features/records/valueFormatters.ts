@@ -1,0 +1,50 @@
+import {
+  formatAddress,
+  type CustomHoliday,
+  type LabelledPhone,
+  type Site,
+  type WorkingHours,
+} from '@servitakt/domain';
+import type {TFunction} from 'i18next';
+import {describeWorkingHours} from '@app/i18n/describeWorkingHours';
+import type {Format} from '@app/i18n/useFormat';
+
+type ValueFormatter = (value: never, t: TFunction, format: Format) => string;
+
+function formatSite(site: Site): string {
+  return [site.name, formatAddress(site), site.accessNotes]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function formatLabelledPhone({label, phone}: LabelledPhone): string {
+  return label ? `${label}: ${phone}` : phone;
+}
+
+function formatCustomHolidays(
+  holidays: CustomHoliday[],
+  t: TFunction,
+  {formatDate}: Format,
+): string {
+  return holidays
+    .map(({name, day, isYearly}) =>
+      [name, formatDate(day), isYearly && t('records.fields.isYearly')]
+        .filter(Boolean)
+        .join(' · '),
+    )
+    .join('\n');
+}
+
+/** For fields that hold objects, or a value that needs converting. */
+const FORMATTER_BY_FIELD: Record<string, ValueFormatter> = {
+  additionalPhones: (phones: LabelledPhone[]) =>
+    phones.map(formatLabelledPhone).join('\n'),
+  customHolidays: formatCustomHolidays,
+  order: (index: number) => String(index + 1),
+  sites: (sites: Site[]) => sites.map(formatSite).join('\n'),
+  workingHours: (hours: WorkingHours, t) => describeWorkingHours(t, hours),
+};
+
+export function getValueFormatter(field: string): ValueFormatter | undefined {
+  return FORMATTER_BY_FIELD[field];
+}

@@ -9,6 +9,8 @@ import {
   type StaffKey,
 } from './logins';
 import {seedInvitation, seedOrganisation} from './organisation';
+import {markOlderNotificationsRead} from './notifications';
+import {seedOrganisation} from './organisation';
 import {seedTickets} from './tickets';
 
 export interface DemoCompany {
@@ -36,5 +38,6 @@ export async function seedDemoCompany(
   const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
   await seedTickets({tenant, clock, staff, mailbox, ...customers});
   await seedInvitation(tenant, addressSuffix);
+  await markOlderNotificationsRead(tenant);
   return {tenantId: tenant.id, logins, mailboxAddress};
 }

@@ -4,8 +4,10 @@ import {captureScreen, seedOwnDemoCompany} from './capture';
 test('the notification centre and its settings', async ({app, page}) => {
   const {t} = app;
   await app.signIn((await seedOwnDemoCompany()).logins.technician);
+  await expect(page.getByTestId('ticket-card').first()).toBeVisible();
+  await captureScreen(app, 'notifications-bell');
   await app.tapButton(new RegExp(`^${t('notifications.title')}, `));
-  await app.tapButton(t('notifications.markRead'));
+  await expect(app.getButton(t('notifications.markRead'))).toBeVisible();
   await captureScreen(app, 'notifications');
   await page.evaluate(() =>
     localStorage.setItem('preview:permission:notifications', 'denied'),

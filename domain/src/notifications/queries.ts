@@ -7,9 +7,9 @@ export const notificationQueries = {
     hasRange: true,
     orderBy: [{field: 'createdAt', direction: 'desc'}],
   }),
-  bySubject: defineQuery({
+  byTicket: defineQuery({
     collection: 'notifications',
-    equalityFields: ['ticketId', 'customerId'],
+    equalityFields: ['ticketId'],
     orderBy: [],
   }),
 };

@@ -7,11 +7,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 import type {Dependencies} from '../dependencies';
 import type {OutgoingMail} from '../integrations/smtp/mailSender';
-import {
-  ALL_TENANTS,
-  buildFirestoreQuery,
-  decodeRecord,
-} from '../records/firestoreQuery';
+import {listPageOfAllTenants} from '../records/firestoreQuery';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
 
@@ -83,16 +79,6 @@ export async function deliverDueMails(
   const query = buildQuery(outboxQueries.dueMails, {
     range: {until: dependencies.getNow()},
   });
-  const {docs} = await buildFirestoreQuery(
-    dependencies.firestore,
-    ALL_TENANTS,
-    query,
-  )
-    .limit(query.pageSize)
-    .get();
-  await Promise.all(
-    docs.map(snapshot =>
-      deliverMail(dependencies, decodeRecord<'outboxMails'>(snapshot)),
-    ),
-  );
+  const mails = await listPageOfAllTenants(dependencies.firestore, query);
+  await Promise.all(mails.map(mail => deliverMail(dependencies, mail)));
 }

@@ -10,7 +10,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 import type {Dependencies} from '../dependencies';
 import {notifyUsers} from '../notifications/notifyUsers';
-import {ALL_TENANTS, buildFirestoreQuery} from '../records/firestoreQuery';
+import {listPageOfAllTenants} from '../records/firestoreQuery';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
 
@@ -68,15 +68,9 @@ export async function expireTrials(dependencies: Dependencies): Promise<void> {
     }),
   ];
   for (const query of queries) {
-    const {docs} = await buildFirestoreQuery(
-      dependencies.firestore,
-      ALL_TENANTS,
-      query,
-    )
-      .limit(query.pageSize)
-      .get();
+    const tenants = await listPageOfAllTenants(dependencies.firestore, query);
     await Promise.all(
-      docs.map(({id}) =>
+      tenants.map(({id}) =>
         advanceTrial(dependencies, id).catch((error: unknown) =>
           logger.error(`advanceTrial failed for tenantId=${id}`, error),
         ),

@@ -42,3 +42,14 @@ export function decodeRecord<Name extends CollectionName>(
 ): RecordOf<Name> {
   return decodeValue(snapshot.data()) as RecordOf<Name>;
 }
+
+/** Returns one page of a top-level collection, outside a transaction. */
+export async function listPageOfAllTenants<Name extends CollectionName>(
+  firestore: Firestore,
+  query: RecordQuery<Name>,
+): Promise<RecordOf<Name>[]> {
+  const {docs} = await buildFirestoreQuery(firestore, ALL_TENANTS, query)
+    .limit(query.pageSize)
+    .get();
+  return docs.map(snapshot => decodeRecord<Name>(snapshot));
+}

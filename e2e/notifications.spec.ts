@@ -46,3 +46,14 @@ test('after "mark all read", a new assignment alerts the device and its tap open
 
   await expect(app.getText('Tray 2 jams')).toBeVisible();
 });
+
+test('a mail preference is stored', async ({app, page, tenant}) => {
+  await app.signInAs(tenant.admin);
+  await app.open('/settings/notifications');
+
+  await page.getByRole('switch', {name: 'Customer reply'}).last().click();
+
+  await expect
+    .poll(() => tenant.listRecords('notificationSettings'))
+    .toMatchObject([{device: {}, mail: {customerReplied: true}}]);
+});

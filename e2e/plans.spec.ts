@@ -1,3 +1,4 @@
+import {createTicket} from '@servitakt/dev/testing/ticketFactories';
 import {setTrialEnd} from '@servitakt/dev/testing/trialFactories';
 import {applyPlan} from '@servitakt/functions/src/plans/applyPlan';
 import {expect, test} from './support/fixtures';
@@ -39,4 +40,25 @@ test('a module outside the plan names its plan and whom to ask', async ({
 
   await expect(app.getText('Included in Pro')).toBeVisible();
   await expect(app.getText(/Please ask Test Admin/)).toBeVisible();
+});
+
+test('a write outside a form shows the prompt and keeps its text', async ({
+  app,
+  page,
+  tenant,
+}) => {
+  const ticket = await createTicket(tenant);
+  await setTrialEnd(tenant, Date.now() - 60_000);
+  await app.signInAs(tenant.admin);
+  await app.open(`/tickets/${ticket.id}`);
+  const noteField = app.getField(app.t('tickets.internalNote'));
+  await noteField.fill('Toner replaced');
+
+  await app.tapButton(app.t('tickets.addNote'));
+
+  await expect(
+    page.getByRole('dialog', {name: 'Your trial has ended'}),
+  ).toBeVisible();
+  await app.tapButton('Not now');
+  await expect(noteField).toHaveValue('Toner replaced');
 });

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {connectMailbox} from '@servitakt/dev/mail/connectMailbox';
 import {waitForMailTo} from '@servitakt/dev/testing/capturedMail';
 import {createCustomer} from '@servitakt/dev/testing/customerFactories';
 import {TestTenant} from '@servitakt/dev/testing/TestTenant';
@@ -127,6 +128,50 @@ test("a notification follows its ticket to another customer's department", async
 
   expect(await tenant.listRecords('notifications')).toMatchObject([
     {customerId, departmentId},
+  ]);
+});
+
+test('a notification follows its customer to another department', async () => {
+  const customer = await createCustomer(tenant);
+  await createTicket(tenant, {
+    customerId: customer.id,
+    assigneeId: technician.id,
+  });
+  const {id: departmentId} = await createDepartment(tenant, 'Support');
+
+  await tenant.runCommand(
+    'updateCustomer',
+    buildFieldUpdate(customer, {departmentId}),
+  );
+
+  expect(await tenant.listRecords('notifications')).toMatchObject([
+    {departmentId},
+  ]);
+});
+
+test("a customer's imported reply notifies the assignee", async () => {
+  const mailbox = await connectMailbox(tenant);
+  const mail = {from: 'Anna Berger <anna@kunde.example>', text: 'Jammed'};
+  await mailbox.receive({
+    ...mail,
+    subject: 'Printer',
+    messageId: '<first@kunde.example>',
+  });
+  const [ticket] = await tenant.listRecords('tickets');
+  await tenant.runCommand(
+    'updateTicket',
+    buildFieldUpdate(ticket!, {assigneeId: technician.id}),
+    technician,
+  );
+
+  await mailbox.receive({
+    ...mail,
+    subject: 'Re: Printer',
+    inReplyTo: '<first@kunde.example>',
+  });
+
+  expect(await tenant.listRecords('notifications')).toMatchObject([
+    {content: {kind: 'customerReplied', authorName: 'Anna Berger'}},
   ]);
 });
 

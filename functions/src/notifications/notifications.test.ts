@@ -99,6 +99,22 @@ test('a deactivated assignee is not notified', async () => {
   expect(await listKinds()).toEqual([]);
 });
 
+test('a successor is notified of the tickets handed over, without mail', async () => {
+  await createAssignedTicket(technician);
+  const successor = await tenant.addUser('technician');
+  const queueMail = jest.spyOn(outbox, 'queueMail');
+
+  await tenant.runCommand('deactivateUser', {
+    id: technician.id,
+    successorId: successor.id,
+  });
+
+  expect(await tenant.listRecords('notifications')).toMatchObject([
+    {ownerId: successor.id},
+  ]);
+  expect(queueMail).not.toHaveBeenCalled();
+});
+
 test('a user outside the department is not notified', async () => {
   const {id} = await addDepartmentUser(tenant, 'technician');
 

@@ -22,6 +22,11 @@ type Subject = Pick<
 /** A notification about a customer's record must carry that record's customer and department. */
 type NewNotification = Pick<UserNotification, 'content'> & Partial<Subject>;
 
+export interface NotifyOptions {
+  /** Sends no mail, for a job that notifies once per record. */
+  isBulk?: boolean;
+}
+
 interface Recipient {
   user: User | null;
   settings: NotificationSettings | null;
@@ -61,6 +66,7 @@ export async function notifyUsers(
   records: RecordTransaction,
   userIds: readonly string[],
   notification: NewNotification,
+  {isBulk = false}: NotifyOptions = {},
 ): Promise<void> {
   const fields = {...NO_SUBJECT, ...notification};
   const {kind} = fields.content;
@@ -83,7 +89,7 @@ export async function notifyUsers(
       isRead: false,
       expiresAt: records.now + NOTIFICATION_RETENTION_DAYS * DAY_MS,
     });
-    if (isChannelEnabled(settings, 'mail', kind))
+    if (!isBulk && isChannelEnabled(settings, 'mail', kind))
       queueMail(records, buildAlertMail(user.email, stored, language));
   }
 }

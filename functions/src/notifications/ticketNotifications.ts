@@ -1,7 +1,7 @@
 import type {Ticket} from '@servitakt/domain';
 import type {IncomingMail} from '../mail/incomingMail';
 import type {RecordTransaction} from '../records/RecordTransaction';
-import {notifyUsers, readRecipient} from './notifyUsers';
+import {notifyUsers, readRecipient, type NotifyOptions} from './notifyUsers';
 
 type TicketEvent =
   | {kind: 'ticketAssigned'; authorName: string | null}
@@ -13,14 +13,20 @@ export async function notifyAssignee(
   records: RecordTransaction,
   {id, number, title, assigneeId, customerId, departmentId}: Ticket,
   event: TicketEvent,
+  options?: NotifyOptions,
 ): Promise<void> {
   if (assigneeId === null) return;
-  await notifyUsers(records, [assigneeId], {
-    ticketId: id,
-    customerId,
-    departmentId,
-    content: {...event, ticketNumber: number, ticketTitle: title},
-  });
+  await notifyUsers(
+    records,
+    [assigneeId],
+    {
+      ticketId: id,
+      customerId,
+      departmentId,
+      content: {...event, ticketNumber: number, ticketTitle: title},
+    },
+    options,
+  );
 }
 
 /** Starts the reads of `notifyAssignee`, so that they share a round trip with the handler's. */
@@ -35,11 +41,17 @@ export async function prefetchAssignee(
 export function notifyOfAssignment(
   records: RecordTransaction,
   ticket: Ticket,
+  options?: NotifyOptions,
 ): Promise<void> {
-  return notifyAssignee(records, ticket, {
-    kind: 'ticketAssigned',
-    authorName: records.actor?.name ?? null,
-  });
+  return notifyAssignee(
+    records,
+    ticket,
+    {
+      kind: 'ticketAssigned',
+      authorName: records.actor?.name ?? null,
+    },
+    options,
+  );
 }
 
 /** Auto-replies, read receipts and mail from staff or unverified senders notify nobody. */

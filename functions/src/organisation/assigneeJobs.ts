@@ -1,5 +1,6 @@
 import {buildQuery, isAssignable, ticketQueries} from '@servitakt/domain';
 import {defineJobStep} from '../jobs/jobStep';
+import {notifyOfAssignment} from '../notifications/ticketNotifications';
 import {recordHistory} from '../tickets/recordHistory';
 
 /** Copies a user's name to the tickets that are assigned to them. */
@@ -38,6 +39,7 @@ export const reassignTicketsSteps = [
       recordHistory(records, updated, [
         {type: 'assigneeChanged', assigneeName},
       ]);
+      await notifyOfAssignment(records, updated, {isBulk: true});
     },
   ),
 ];

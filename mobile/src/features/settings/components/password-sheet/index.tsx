@@ -21,6 +21,7 @@ export function PasswordSheet({onClose}: {onClose: () => void}): ReactElement {
 
   return (
     <FormSheet
+      isAllowedWhileReadOnly
       title={t('settings.changePassword')}
       subtitle={t('settings.changePasswordHint')}
       form={form}

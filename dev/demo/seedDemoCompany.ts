@@ -10,7 +10,6 @@ import {
 } from './logins';
 import {seedInvitation, seedOrganisation} from './organisation';
 import {markOlderNotificationsRead} from './notifications';
-import {seedOrganisation} from './organisation';
 import {seedTickets} from './tickets';
 
 export interface DemoCompany {

@@ -153,6 +153,18 @@ describe('assigned tickets', () => {
     });
   });
 
+  test('the successor is notified', async () => {
+    const successor = await tenant.addUser('technician');
+    const {id} = await createTicket(tenant, {assigneeId: technician.id});
+
+    await deactivateUser(technician, successor.id);
+
+    expect((await tenant.listRecords('notifications')).at(-1)).toMatchObject({
+      ownerId: successor.id,
+      ticketId: id,
+    });
+  });
+
   test('a closed ticket keeps its deactivated assignee', async () => {
     const ticket = await createTicket(tenant, {assigneeId: technician.id});
     await moveTicket(tenant, ticket, ['inProgress', 'closed']);

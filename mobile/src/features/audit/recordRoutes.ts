@@ -15,6 +15,8 @@ export function getRecordRoute(entity: string, id: string): Route | null {
       return ['ContactDetail', {contactId: id}];
     case 'users':
       return ['UserDetail', {userId: id}];
+    case 'invitations':
+      return ['Team', undefined];
     case 'departments':
       return ['Departments', undefined];
     case 'workflowStatuses':

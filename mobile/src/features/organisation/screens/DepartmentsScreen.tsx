@@ -7,6 +7,7 @@ import {EmptyState} from '@app/components/empty-state';
 import {Fab} from '@app/components/fab';
 import {ListRow, RowGroup} from '@app/components/list-row';
 import {LoadState} from '@app/components/load-state';
+import {ForbiddenScreen} from '@app/components/load-state/ForbiddenScreen';
 import {Notice} from '@app/components/notice';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {useToggle} from '@app/hooks/useToggle';
@@ -14,7 +15,6 @@ import {usePermission} from '@app/providers/AccountContext';
 import {DepartmentIcon} from '../components/department-icon';
 import {DepartmentSheet} from '../components/department-sheet';
 import {DepartmentMenu} from '../components/department-sheet/DepartmentMenu';
-import {RestrictedScreen} from '../components/restricted-screen';
 import {useActiveUsers} from '../hooks/useActiveUsers';
 import {useDepartments} from '../hooks/useDepartments';
 
@@ -26,7 +26,7 @@ export function DepartmentsScreen(): ReactElement {
   const creation = useToggle();
   const [selected, setSelected] = useState<Department | null>(null);
   const title = t('organisation.departments');
-  if (!canManage) return <RestrictedScreen title={title} />;
+  if (!canManage) return <ForbiddenScreen title={title} />;
 
   const getMemberNames = (id: string): string =>
     users.rows

@@ -8,6 +8,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, type Action} from '@app/components/action-bar';
 import {RowGroup, ValueRow} from '@app/components/list-row';
+import {ForbiddenScreen} from '@app/components/load-state/ForbiddenScreen';
 import {MissingRecordScreen} from '@app/components/load-state/MissingRecordScreen';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {Section} from '@app/components/section';
@@ -18,7 +19,6 @@ import type {ScreenProps} from '@app/navigation/routes';
 import {usePermission} from '@app/providers/AccountContext';
 import {formatCount, useRecord, useTotals} from '@app/sync';
 import {DeactivateSheet} from '../components/deactivate-sheet';
-import {RestrictedScreen} from '../components/restricted-screen';
 import {UserSummary} from '../components/user-summary';
 import {WeekTable} from '../components/working-hours-field/WeekTable';
 import {useConfirmedCommand} from '../hooks/useConfirmedCommand';
@@ -44,7 +44,7 @@ export function UserDetailScreen({
   );
   const user = state.record;
   const title = t('organisation.user');
-  if (!canManage) return <RestrictedScreen title={title} />;
+  if (!canManage) return <ForbiddenScreen title={title} />;
   if (!user) return <MissingRecordScreen title={title} state={state} />;
 
   const {name} = user;

@@ -7,12 +7,12 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '@app/components/field/TextField';
 import {FormScreen} from '@app/components/form-screen';
+import {ForbiddenScreen} from '@app/components/load-state/ForbiddenScreen';
 import {Notice} from '@app/components/notice';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
 import {usePermission} from '@app/providers/AccountContext';
 import {useDependencies} from '@app/providers/DependenciesContext';
 import {UserDepartmentField} from '../components/department-field/UserDepartmentField';
-import {RestrictedScreen} from '../components/restricted-screen';
 import {RoleField} from '../components/role-field';
 import {useConfirmedCommand} from '../hooks/useConfirmedCommand';
 
@@ -33,7 +33,7 @@ export function UserInviteScreen(): ReactElement {
   const role = useController({control, name: 'role'}).field;
   const department = useController({control, name: 'departmentId'}).field;
   const title = t('organisation.invite');
-  if (!canManage) return <RestrictedScreen title={title} />;
+  if (!canManage) return <ForbiddenScreen title={title} />;
 
   return (
     <FormScreen

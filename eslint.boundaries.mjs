@@ -3,9 +3,9 @@ export const TEST_FILES = ['**/*.test.{ts,tsx}'];
 /** A feature may import only features of earlier rows, which rules out cycles. */
 const FEATURE_LAYERS = [
   ['auth', 'plans', 'records', 'attachments'],
-  ['organisation', 'notifications'],
+  ['mail', 'organisation', 'notifications'],
   ['customers', 'sync', 'audit', 'company', 'workflow'],
-  ['tickets', 'mail'],
+  ['tickets'],
   ['calendar', 'time', 'customer-detail', 'search', 'settings'],
   ['home', 'more'],
 ];

@@ -97,8 +97,47 @@ service cloud.firestore {
         allow list: if canListScoped();
       }
 
+      match /attachments/{attachmentId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      // A chunk has the scope of its attachment, and is unreadable without one.
+      match /attachmentChunks/{chunkId} {
+        function getAttachment() {
+          return get(/databases/$(database)/documents/tenants/$(tenantId)/attachments/$(resource.data.attachmentId)).data;
+        }
+
+        allow get: if isStaff()
+          && getAttachment().departmentId is string
+          && (getUser().visibleDepartmentIds == null
+            || getAttachment().departmentId in getUser().visibleDepartmentIds);
+      }
+
+      match /cannedReplies/{cannedReplyId} {
+        allow read: if isStaff();
+      }
+
+      // Mail is in every plan, and a signature stays writable while read-only.
+      match /mailSignatures/{userId} {
+        function isValid(data) {
+          return data.keys().hasOnly(['id', 'tenantId', 'ownerId', 'createdAt', 'updatedAt', 'signature'])
+            && data.id == userId
+            && data.ownerId == userId
+            && data.tenantId == tenantId
+            && data.createdAt is timestamp
+            && data.updatedAt is timestamp
+            && data.signature is string
+            && data.signature.size() <= 2000;
+        }
+
+        allow get: if isMember() && userId == request.auth.uid;
+        allow list: if isOwner(resource.data);
+        allow create, update: if isOwner(request.resource.data) && isValid(request.resource.data);
+      }
+
       match /mailboxes/{mailboxId} {
-        allow read: if isAdmin();
+        allow read: if isStaff();
       }
 
       match /mailboxStates/{mailboxId} {

@@ -1,4 +1,5 @@
 import type {ExpoConfig} from 'expo/config';
+import englishTexts from './assets/locales/en.json';
 import {version} from './package.json';
 
 const APPLICATION_ID = 'de.servitakt.app';
@@ -47,6 +48,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     ['expo-localization', {supportedLocales: ['de', 'en']}],
     [
       'expo-notifications',

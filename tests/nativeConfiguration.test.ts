@@ -110,7 +110,10 @@ test('the Android manifest requests only the permissions in use', () => {
 });
 
 test('iOS asks only for the permissions in use', () => {
-  expect(listUsageKeys(infoPlist)).toEqual([]);
+  expect(listUsageKeys(infoPlist)).toEqual([
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 test.each(['de', 'en'])(

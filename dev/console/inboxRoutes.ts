@@ -1,6 +1,7 @@
 import express, {Router} from 'express';
 import {z} from 'zod';
 import {getDemoMailboxAddress} from '../demo/logins';
+import {appendGraphMails} from '../graph/graphAccount';
 import {composeMail} from '../mail/composeMail';
 import {appendMails} from '../mail/imapAccount';
 
@@ -15,6 +16,8 @@ const mailFormSchema = z.object({
   subject: z.string(),
   text: z.string(),
   isAutomatic: z.boolean().default(false),
+  inReplyTo: z.string().optional(),
+  references: z.array(z.string()).optional(),
 });
 
 const rawMailSchema = z
@@ -23,15 +26,19 @@ const rawMailSchema = z
 
 /** Both routes append one mail to the demo mailbox, or to the one in `?mailbox=`. */
 export function createInboxRoutes(imapPort: number): Router {
+  /** The console does not know which provider a mailbox uses, so both get the mail. */
+  async function deliverMail(address: string, source: Buffer): Promise<void> {
+    await appendMails({port: imapPort, address}, [source]);
+    await appendGraphMails(address, [source]);
+  }
+
   return Router()
     .post(
       '/',
       express.raw({type: () => true, limit: MAX_UPLOAD_SIZE}),
       async (request, response) => {
         const {mailbox} = querySchema.parse(request.query);
-        await appendMails({port: imapPort, address: mailbox}, [
-          rawMailSchema.parse(request.body),
-        ]);
+        await deliverMail(mailbox, rawMailSchema.parse(request.body));
         response.status(201).json({mailbox});
       },
     )
@@ -43,7 +50,7 @@ export function createInboxRoutes(imapPort: number): Router {
         to: mailbox,
         headers: isAutomatic ? {'Auto-Submitted': 'auto-generated'} : {},
       });
-      await appendMails({port: imapPort, address: mailbox}, [source]);
+      await deliverMail(mailbox, source);
       response.status(201).json({mailbox});
     });
 }

@@ -10,6 +10,7 @@ import {
 } from './logins';
 import {seedInvitation, seedOrganisation} from './organisation';
 import {markOlderNotificationsRead} from './notifications';
+import {completeMailSetup, seedReplyTexts} from './mail';
 import {seedTickets} from './tickets';
 
 export interface DemoCompany {
@@ -35,8 +36,10 @@ export async function seedDemoCompany(
   await seedCompany(tenant);
   const customers = await seedCustomers(tenant);
   const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
+  await seedReplyTexts(tenant, staff);
   await seedTickets({tenant, clock, staff, mailbox, ...customers});
   await seedInvitation(tenant, addressSuffix);
   await markOlderNotificationsRead(tenant);
+  await completeMailSetup(tenant, mailbox);
   return {tenantId: tenant.id, logins, mailboxAddress};
 }

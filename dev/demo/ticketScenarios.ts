@@ -7,6 +7,7 @@ import type {StaffKey} from './logins';
 export type TicketStep =
   | {statusId: 'inProgress' | 'waiting' | 'closed'}
   | {note: string}
+  | {answer: string}
   | {reply: string};
 
 export interface TicketScenario {
@@ -197,6 +198,10 @@ export const TICKET_SCENARIOS: TicketScenario[] = [
       START,
       {
         note: 'Vermutlich die Einzugsrolle. Frau Hansen startet das Gerät erst einmal neu.',
+      },
+      {
+        answer:
+          'Guten Tag Frau Hansen,\n\nbitte trennen Sie das Gerät kurz vom Strom.',
       },
       {
         reply:

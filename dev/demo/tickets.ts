@@ -84,6 +84,18 @@ async function runStep(
       {id: randomUUID(), ticketId: ticket.id, body: step.note},
       caller,
     );
+  } else if ('answer' in step) {
+    await tenant.runCommand(
+      'sendTicketReply',
+      {
+        id: randomUUID(),
+        ticketId: ticket.id,
+        body: step.answer,
+        to: ticket.requesterEmail ?? '',
+        cc: [],
+      },
+      caller,
+    );
   } else {
     await mailbox.receive({
       from: getSender(context, scenario),

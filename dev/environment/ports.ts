@@ -27,6 +27,7 @@ const PORT_OFFSETS = {
   logging: 10,
   eventarc: 11,
   tasks: 12,
+  graph: 13,
 };
 
 export type Ports = Record<keyof typeof PORT_OFFSETS, number>;

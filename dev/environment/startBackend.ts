@@ -1,6 +1,7 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {startConsoleServer} from '../console/server';
+import {startGraphServer} from '../graph/graphServer';
 import {startImapServer} from '../mail/imapServer';
 import {startSmtpServer} from '../mail/smtpServer';
 import {startEmulators, type ServiceAddresses} from './emulators';
@@ -29,6 +30,7 @@ export async function startBackend(
   const addresses = {bindHost, ports, runtimeDirectory};
   const capturedMails = await startSmtpServer(ports.smtp);
   await startImap(ports.imap, join(runtimeDirectory, 'imap.log'));
+  await startGraphServer(ports.graph, capturedMails);
   await startConsoleServer({ports, capturedMails});
   await startEmulators(addresses);
   return addresses;

@@ -7,6 +7,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {LOOPBACK_HOST, PROJECT_ID} from '../environment/ports';
 import {getRunningPorts} from '../environment/settings';
+import {fetchGraphStandIn} from '../graph/graphAccount';
 
 /** The real clients, addressed to the emulators and the local mail servers. */
 export function createDevDependencies(): Dependencies {
@@ -29,6 +30,7 @@ export function createDevDependencies(): Dependencies {
       email: 'operator@servitakt.example',
       listPrices: DEFAULT_LIST_PRICES,
     },
+    fetchMicrosoft: fetchGraphStandIn,
     secrets: {
       codeHashKey: 'development-code-hash-key',
       credentialKey: 'development-credential-key',

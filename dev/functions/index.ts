@@ -7,6 +7,7 @@ export const {
   executeCommands,
   getListPrices,
   requestSignInCode,
+  testMailbox,
   verifySignInCode,
   jobs,
   triggers,

@@ -9,6 +9,8 @@ import {createDevDependencies} from './createDevDependencies';
 const INTERVAL_MS_BY_JOB: Record<JobName, number> = {
   deliverDueMails: 30_000,
   expireTrials: 60_000,
+  deliverDueTicketMails: 30_000,
+  deleteExpiredUploads: 3_600_000,
   pollMailboxes: 2000,
 };
 

@@ -1,18 +1,24 @@
 import {randomUUID} from 'node:crypto';
-import type {MailboxState, PayloadOf} from '@servitakt/domain';
+import type {ImapConnection, MailboxState, PayloadOf} from '@servitakt/domain';
 import type {Dependencies} from '@servitakt/functions/src/dependencies';
 import type {ImportResult} from '@servitakt/functions/src/mail/MailImporter';
 import {pollMailbox} from '@servitakt/functions/src/mail/pollMailboxes';
 import {LOOPBACK_HOST} from '../environment/ports';
 import {getRunningPorts} from '../environment/settings';
+import {
+  appendGraphMails,
+  GRAPH_CLIENT_SECRET,
+  GRAPH_CONNECTION,
+} from '../graph/graphAccount';
 import type {TestTenant} from '../testing/TestTenant';
 import {composeMail, type MailFields} from './composeMail';
 import {appendMails, IMAP_PASSWORD, type LocalImapAccount} from './imapAccount';
 
-type MailboxPayload = PayloadOf<'addImapMailbox'>;
+type MailboxPayload = PayloadOf<'addMailbox'>;
 
 export interface ConnectedMailbox extends LocalImapAccount {
   id: string;
+  payload: MailboxPayload;
   /** Appends raw messages to the inbox. They become tickets with the next poll. */
   deliver: (...sources: (Buffer | string)[]) => Promise<void>;
   /** Polls only this mailbox, in this process. */
@@ -22,43 +28,73 @@ export interface ConnectedMailbox extends LocalImapAccount {
   getState: () => Promise<MailboxState>;
 }
 
+function generateAddress(): string {
+  return `support-${randomUUID()}@systemhaus.example`;
+}
+
+/** Acknowledgements are off, because they would change a thread while a test reads it. */
 export function buildMailboxPayload({
-  address = `support-${randomUUID()}@systemhaus.example`,
+  address = generateAddress(),
   port = getRunningPorts().imap,
-}: Partial<LocalImapAccount> = {}): MailboxPayload {
+}: Partial<LocalImapAccount> = {}): MailboxPayload & {
+  connection: ImapConnection;
+} {
+  const server = {host: LOOPBACK_HOST, security: 'starttls'} as const;
   return {
     id: randomUUID(),
     email: address,
-    imap: {host: LOOPBACK_HOST, port, security: 'starttls', username: address},
+    connection: {
+      provider: 'imap',
+      username: address,
+      imap: {...server, port},
+      smtp: {...server, port: getRunningPorts().smtp},
+    },
     password: IMAP_PASSWORD,
     importFromDay: null,
+    sendsAcknowledgement: false,
   };
 }
 
-/** Adds a new, empty mailbox on the local IMAP server to `tenant`. */
+/** The fields that put a mailbox on the Graph stand-in. */
+export const GRAPH_MAILBOX_FIELDS = {
+  connection: GRAPH_CONNECTION,
+  password: GRAPH_CLIENT_SECRET,
+};
+
+/** Adds a new, empty mailbox to `tenant`, by default on the local IMAP and SMTP servers. */
 export async function connectMailbox(
   tenant: TestTenant,
-  {address, port, ...fields}: Partial<LocalImapAccount & MailboxPayload> = {},
+  {
+    address = generateAddress(),
+    port = getRunningPorts().imap,
+    ...fields
+  }: Partial<LocalImapAccount & MailboxPayload> = {},
 ): Promise<ConnectedMailbox> {
   const payload = {...buildMailboxPayload({address, port}), ...fields};
-  await tenant.runCommand('addImapMailbox', payload);
-  const mailbox = await tenant.getRecord('mailboxes', payload.id);
-  const account = {address: mailbox.imap.username, port: mailbox.imap.port};
+  const {id, email, connection} = payload;
+  await tenant.runCommand('addMailbox', payload);
 
-  const deliver: ConnectedMailbox['deliver'] = (...sources) =>
-    appendMails(account, sources, tenant.dependencies.getNow());
-  const poll: ConnectedMailbox['poll'] = overrides =>
-    pollMailbox({...tenant.dependencies, ...overrides}, mailbox);
+  const deliver: ConnectedMailbox['deliver'] = async (...sources) => {
+    const receivedAt = tenant.dependencies.getNow();
+    if (connection.provider === 'graph')
+      await appendGraphMails(email, sources, receivedAt);
+    else await appendMails({address, port}, sources, receivedAt);
+  };
+  const poll: ConnectedMailbox['poll'] = async overrides =>
+    pollMailbox(
+      {...tenant.dependencies, ...overrides},
+      await tenant.getRecord('mailboxes', id),
+    );
   const getState: ConnectedMailbox['getState'] = () =>
-    tenant.getRecord('mailboxStates', mailbox.id);
+    tenant.getRecord('mailboxStates', id);
   const receive: ConnectedMailbox['receive'] = async mailFields => {
-    await deliver(await composeMail({to: mailbox.email, ...mailFields}));
+    await deliver(await composeMail({to: email, ...mailFields}));
     const result = (await poll()).at(-1);
     if (result) return result;
     const {lastError} = await getState();
     throw new Error(
-      `Poll of address=${account.address} imported nothing: lastError=${JSON.stringify(lastError)}`,
+      `Poll of address=${address} imported nothing: lastError=${JSON.stringify(lastError)}`,
     );
   };
-  return {...account, id: mailbox.id, deliver, poll, receive, getState};
+  return {address, port, id, payload, deliver, poll, receive, getState};
 }

@@ -1,6 +1,7 @@
 import type {Device} from '@servitakt/mobile/src/device/device';
 import {browserNotifications} from './browserNotifications';
 import {browserPermissions} from './browserPermissions';
+import {browserFileAccess} from './browserFileAccess';
 
 const OFFLINE_STORAGE_KEY = 'preview:isOffline';
 
@@ -39,6 +40,7 @@ function listenTo<Type extends keyof WindowEventMap>(
 export const browserDevice: Device = {
   ...browserNotifications,
   ...browserPermissions,
+  ...browserFileAccess,
   generateId: () => crypto.randomUUID(),
   getLanguage: () => (navigator.language.startsWith('de') ? 'de' : 'en'),
   watchConnection: listener => {

@@ -5,13 +5,23 @@ import type {CapturedMail} from '../mail/smtpServer';
 
 const MAIL_POLL_INTERVAL_MS = 100;
 
-/** Returns the mail that the server has sent to `recipient`, oldest first. */
-export async function fetchMailsTo(recipient: string): Promise<CapturedMail[]> {
+async function fetchCapturedMails(): Promise<CapturedMail[]> {
   const response = await fetch(
     `http://${LOOPBACK_HOST}:${getRunningPorts().console}/api/mails`,
   );
-  const mails = (await response.json()) as CapturedMail[];
-  return mails.filter(({recipients}) => recipients.includes(recipient));
+  return (await response.json()) as CapturedMail[];
+}
+
+/** Returns the mail that the server has sent to `recipient`, oldest first. */
+export async function fetchMailsTo(recipient: string): Promise<CapturedMail[]> {
+  return (await fetchCapturedMails()).filter(({recipients}) =>
+    recipients.includes(recipient),
+  );
+}
+
+/** Returns the mail that the server has sent through the mailbox `address`, oldest first. */
+export async function fetchMailsFrom(address: string): Promise<CapturedMail[]> {
+  return (await fetchCapturedMails()).filter(({from}) => from === address);
 }
 
 export async function fetchSignInCode(recipient: string): Promise<string> {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Device} from '@servitakt/mobile/src/device/device';
+import {createTestFileAccess} from './testFileAccess';
 
 export interface TestDevice extends Device {
   setConnected: (isConnected: boolean) => void;
@@ -13,6 +14,7 @@ export function createTestDevice(): TestDevice {
   let isConnected = true;
 
   return {
+    ...createTestFileAccess(),
     openedUrls,
     setConnected: value => {
       isConnected = value;

@@ -1,4 +1,5 @@
 export * from './access';
+export * from './attachments';
 export * from './audit/auditEntry';
 export * from './audit/queries';
 export * from './auth/signIn';

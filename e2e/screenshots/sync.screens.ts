@@ -47,6 +47,8 @@ test('a rejected ticket with a dependent note', async ({app, tenant}) => {
     .getField(t('records.fields.title'))
     .fill('WLAN im Lager ausleuchten');
   await app.tapButton(t('tickets.create'));
+  await app.tapButton(new RegExp(`^${t('tickets.messageKind')}: `));
+  await app.tapRow(t('tickets.internalNote'));
   await app.getField(t('tickets.internalNote')).fill('Leiter mitbringen.');
   await app.tapButton(t('tickets.addNote'));
   await app.tapRow(t('sync.view'));

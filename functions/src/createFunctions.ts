@@ -4,6 +4,7 @@ import {
   commandBatchSchema,
   invitationAnswerSchema,
   passwordChangeSchema,
+  mailboxAccessSchema,
 } from '@servitakt/domain';
 import {
   HttpsError,
@@ -27,7 +28,9 @@ import {executeCommands} from './commands/executeCommands';
 import type {Dependencies} from './dependencies';
 import {advanceLongJob} from './jobs/longJobs';
 import {scheduledJobs} from './jobs/scheduledJobs';
+import {testMailbox} from './mail/testMailbox';
 import {deliverMail} from './outbox/outbox';
+import {deliverTicketMails} from './outbox/ticketMails';
 import {decodeRecord} from './records/firestoreQuery';
 
 const REGION = 'europe-west3';
@@ -44,12 +47,16 @@ type CallableName =
   | 'changePassword'
   | 'executeCommands'
   | 'requestSignInCode'
+  | 'testMailbox'
   | 'verifySignInCode';
 
 type Functions = Record<CallableName, CallableFunction<unknown, unknown>> & {
   /** A function group: each member deploys as `jobs-<name>`. */
   jobs: Record<string, ScheduleFunction>;
-  triggers: Record<'advanceLongJob' | 'deliverMail', CloudFunction<never>>;
+  triggers: Record<
+    'advanceLongJob' | 'deliverMail' | 'deliverTicketMails',
+    CloudFunction<never>
+  >;
 };
 
 export function createFunctions({
@@ -104,6 +111,11 @@ export function createFunctions({
       codeRequestSchema,
       requestSignInCode,
     ),
+    testMailbox: createCallable(
+      getVerifiedSession,
+      mailboxAccessSchema,
+      testMailbox,
+    ),
     verifySignInCode: createCallable(
       getPasswordSession,
       codeVerificationSchema,
@@ -121,6 +133,16 @@ export function createFunctions({
             await advanceLongJob(
               getDependencies(),
               decodeRecord<'longJobs'>(data.after),
+            );
+        },
+      ),
+      deliverTicketMails: onDocumentCreated(
+        {...options, document: 'outboxTicketMails/{mailId}', memory: '1GiB'},
+        async ({data}) => {
+          if (data)
+            await deliverTicketMails(
+              getDependencies(),
+              decodeRecord<'outboxTicketMails'>(data),
             );
         },
       ),

@@ -15,6 +15,8 @@ export interface Dependencies {
   hostPolicy: HostPolicy;
   /** Whoever runs this deployment. `email` receives the plan requests. */
   operator: {email: string; listPrices: ListPrices};
+  /** Sends the requests to Microsoft's token endpoint and to Graph. */
+  fetchMicrosoft: (url: string, options: RequestInit) => Promise<Response>;
   secrets: {
     /** HMAC key of the stored sign-in codes. */
     codeHashKey: string;

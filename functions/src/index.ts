@@ -30,6 +30,7 @@ export const {
   executeCommands,
   getListPrices,
   requestSignInCode,
+  testMailbox,
   verifySignInCode,
   jobs,
   triggers,
@@ -52,6 +53,7 @@ export const {
         premium: premiumPrice.value(),
       },
     },
+    fetchMicrosoft: fetch,
     secrets: {
       codeHashKey: codeHashKey.value(),
       credentialKey: credentialKey.value(),

@@ -125,6 +125,12 @@
             ><span class="hint" data-field="envelope"></span>
           </summary>
           <p class="mail-text" data-field="text"></p>
+          <form class="row reset">
+            <label class="grow"
+              ><span data-field="answerLabel"></span
+              ><input name="answer" required autocomplete="off" /></label
+            ><button class="primary">Answer</button>
+          </form>
         </details>
       </li>
     </template>

@@ -30,6 +30,7 @@ const rolesByPermission = {
   manageDepartments: ADMINS,
   manageMailboxes: ADMINS,
   choosePlan: ADMINS,
+  manageCannedReplies: DISPATCHERS,
   readAuditLog: ADMINS,
 } satisfies Record<string, readonly Role[]>;
 

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {attachmentCommands} from '../attachments/commands';
 import {categoryCommands} from '../categories/commands';
 import {companyCommands} from '../company/commands';
 import {customerCommands} from '../customers/commands';
@@ -15,6 +16,7 @@ export const MAX_BATCH_SIZE = 25;
 export const MAX_COMMAND_AGE_DAYS = 90;
 
 const commands = {
+  ...attachmentCommands,
   ...categoryCommands,
   ...companyCommands,
   ...customerCommands,

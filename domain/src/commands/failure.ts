@@ -23,6 +23,9 @@ export type Rule =
   | 'contactOfOtherCustomer'
   | 'customerNumberInUse'
   | 'mailboxAddressInUse'
+  | 'mailboxMissing'
+  | 'mailboxPasswordRequired'
+  | 'uploadIncomplete'
   | 'mailDomainInUse';
 
 /** Why a command was rejected. Repeating the command unchanged gives the same result. */

@@ -1,13 +1,15 @@
 import type {CollectionDefinition} from '../records/collectionDefinition';
+import {acknowledgementCountSchema} from './acknowledgement';
 import {knownMailSchema} from './knownMail';
 import {
   mailboxSchema,
   mailboxSecretSchema,
   mailboxStateSchema,
 } from './mailbox';
+import {cannedReplySchema, mailSignatureSchema} from './replyTexts';
 
 export const mailCollections = {
-  mailboxes: {schema: mailboxSchema, readableBy: 'manageMailboxes'},
+  mailboxes: {schema: mailboxSchema, readableBy: 'workTickets'},
   mailboxStates: {schema: mailboxStateSchema, readableBy: 'manageMailboxes'},
   mailboxSecrets: {
     schema: mailboxSecretSchema,
@@ -16,4 +18,21 @@ export const mailCollections = {
     unindexedFields: ['passwordCipher'],
   },
   knownMails: {schema: knownMailSchema, readableBy: 'server'},
+  acknowledgementCounts: {
+    schema: acknowledgementCountSchema,
+    readableBy: 'server',
+    isUnaudited: true,
+    ttlField: 'expiresAt',
+  },
+  cannedReplies: {
+    schema: cannedReplySchema,
+    readableBy: 'workTickets',
+    unindexedFields: ['body'],
+  },
+  mailSignatures: {
+    schema: mailSignatureSchema,
+    readableBy: 'owner',
+    isOwnerWritable: true,
+    unindexedFields: ['signature'],
+  },
 } satisfies Record<string, CollectionDefinition>;

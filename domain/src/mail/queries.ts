@@ -6,6 +6,16 @@ export const mailQueries = {
     equalityFields: [],
     orderBy: [{field: 'email', direction: 'asc'}],
   }),
+  cannedReplies: defineQuery({
+    collection: 'cannedReplies',
+    equalityFields: [],
+    orderBy: [{field: 'title', direction: 'asc'}],
+  }),
+  publicEntries: defineQuery({
+    collection: 'ticketEntries',
+    equalityFields: ['ticketId', 'isPublic'],
+    orderBy: [{field: 'createdAt', direction: 'desc'}],
+  }),
   knownMailsByParticipant: defineQuery({
     collection: 'knownMails',
     equalityFields: ['ticketId'],

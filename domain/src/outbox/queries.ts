@@ -1,10 +1,15 @@
 import {defineQuery} from '../queries/queryDefinition';
 
+const dueFirst = {
+  equalityFields: [],
+  hasRange: true,
+  orderBy: [{field: 'nextAttemptAt', direction: 'asc'}],
+} as const;
+
 export const outboxQueries = {
-  dueMails: defineQuery({
-    collection: 'outboxMails',
-    equalityFields: [],
-    hasRange: true,
-    orderBy: [{field: 'nextAttemptAt', direction: 'asc'}],
+  outboxMails: defineQuery({collection: 'outboxMails', ...dueFirst}),
+  outboxTicketMails: defineQuery({
+    collection: 'outboxTicketMails',
+    ...dueFirst,
   }),
 };

@@ -1,3 +1,4 @@
+import {attachmentQueries} from '../attachments/queries';
 import {auditQueries} from '../audit/queries';
 import {categoryQueries} from '../categories/queries';
 import {customerQueries} from '../customers/queries';
@@ -13,6 +14,7 @@ import type {QueryDefinition} from './queryDefinition';
 
 /** Every query of the app and the server. Run `npm run indexes` after changing one. */
 export const queryCatalog: QueryDefinition[] = [
+  attachmentQueries,
   auditQueries,
   categoryQueries,
   customerQueries,

@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {attachmentCollections} from '../attachments/collections';
 import {auditCollections} from '../audit/auditEntry';
 import {categoryCollections} from '../categories/category';
 import {commandCollections} from '../commands/receipt';
@@ -15,6 +16,7 @@ import {workflowCollections} from '../workflow/workflowStatus';
 import type {CollectionDefinition} from './collectionDefinition';
 
 const collections = {
+  ...attachmentCollections,
   ...auditCollections,
   ...categoryCollections,
   ...commandCollections,

@@ -1,6 +1,13 @@
+import type {Recipients} from '../mail/recipients';
 import type {Draft} from '../records/fields';
 import type {Ticket} from './ticket';
-import type {HistoryEntry, NoteEntry, TicketEvent} from './ticketEntry';
+import type {
+  HistoryEntry,
+  MessageContent,
+  NoteEntry,
+  ReplyEntry,
+  TicketEvent,
+} from './ticketEntry';
 
 interface EntryOrigin {
   id: string;
@@ -12,7 +19,7 @@ export function buildEntryFields({
   id,
   ticket,
   author,
-}: EntryOrigin): Omit<Draft<NoteEntry>, 'kind' | 'body'> {
+}: EntryOrigin): Omit<Draft<NoteEntry>, 'kind' | 'body' | 'attachments'> {
   return {
     id,
     ticketId: ticket.id,
@@ -20,14 +27,39 @@ export function buildEntryFields({
     departmentId: ticket.departmentId,
     authorId: author?.id ?? null,
     authorName: author?.name ?? null,
+    isPublic: false,
   };
 }
 
 export function buildNoteEntry(
   origin: EntryOrigin,
-  body: string,
+  {body, attachments = []}: MessageContent,
 ): Draft<NoteEntry> {
-  return {...buildEntryFields(origin), kind: 'note', body};
+  return {...buildEntryFields(origin), kind: 'note', body, attachments};
+}
+
+/** The server adds the mailbox, the headers and the signature. */
+export function buildReplyEntry(
+  origin: EntryOrigin,
+  {to, cc, body, attachments = []}: MessageContent & Recipients,
+): Draft<ReplyEntry> {
+  return {
+    ...buildEntryFields(origin),
+    kind: 'reply',
+    isPublic: true,
+    to,
+    cc,
+    body,
+    attachments,
+    mailboxId: null,
+    subject: '',
+    signature: '',
+    messageId: '',
+    references: [],
+    deliveryStatus: 'sending',
+    deliveryError: null,
+    refusedRecipients: [],
+  };
 }
 
 export function buildHistoryEntry(

@@ -13,6 +13,14 @@ export const ticketCollections = {
     schema: ticketEntrySchema,
     readableBy: 'workTickets',
     isDepartmentScoped: true,
-    unindexedFields: ['body', 'quotedBody', 'events'],
+    unindexedFields: [
+      'body',
+      'quotedBody',
+      'events',
+      'attachments',
+      'original',
+      'signature',
+      'references',
+    ],
   },
 } satisfies Record<string, CollectionDefinition>;

@@ -3,7 +3,7 @@ import type {CommandDefinition} from '../commands/commandDefinition';
 import {buildFieldUpdateSchema} from '../commands/fieldUpdate';
 import {idSchema} from '../records/fields';
 import {ticketFieldsSchema} from './ticket';
-import {noteBodySchema} from './ticketEntry';
+import {messagePayloadSchema} from './ticketEntry';
 
 const access = {permission: 'workTickets', module: 'tickets'} as const;
 
@@ -22,10 +22,6 @@ export const ticketCommands = {
   },
   addTicketNote: {
     ...access,
-    payloadSchema: z.object({
-      id: idSchema,
-      ticketId: idSchema,
-      body: noteBodySchema,
-    }),
+    payloadSchema: messagePayloadSchema,
   },
 } satisfies Record<string, CommandDefinition>;

@@ -1,5 +1,10 @@
 import {z} from 'zod';
 import {
+  attachmentInfoSchema,
+  uploadedFilesSchema,
+} from '../attachments/attachment';
+import {mailboxErrorSchema} from '../mail/mailbox';
+import {
   customerScopeSchema,
   idSchema,
   instantSchema,
@@ -14,13 +19,30 @@ const entrySchema = recordSchema.extend({
   /** Null for a mail and for a change made by the server. */
   authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
+  /** Whether the ticket's customer may read it: a reply, or mail from a verified sender who is not staff. */
+  isPublic: z.boolean(),
 });
 
-export const noteBodySchema = textSchema.min(1);
+/** What a user writes into a thread. It needs a text or a file. */
+export const messagePayloadSchema = z
+  .object({
+    id: idSchema,
+    ticketId: idSchema,
+    body: textSchema,
+    attachments: uploadedFilesSchema.optional(),
+  })
+  .refine(({body, attachments = []}) => body !== '' || attachments.length > 0, {
+    path: ['body'],
+  });
+export type MessageContent = Pick<
+  z.infer<typeof messagePayloadSchema>,
+  'body' | 'attachments'
+>;
 
 const noteEntrySchema = entrySchema.extend({
   kind: z.literal('note'),
-  body: noteBodySchema,
+  body: textSchema,
+  attachments: z.array(attachmentInfoSchema),
 });
 export type NoteEntry = z.infer<typeof noteEntrySchema>;
 
@@ -34,9 +56,12 @@ const mailEntrySchema = entrySchema.extend({
   quotedBody: z.string(),
   receivedAt: instantSchema,
   messageId: z.string(),
-  attachmentNames: z.array(z.string()),
+  attachments: z.array(attachmentInfoSchema),
+  /** The message as it arrived. Null if it was too large. */
+  original: attachmentInfoSchema.nullable(),
   /** The sender is neither a participant, nor of the ticket's customer, nor staff. */
   unverifiedSender: z.boolean(),
+  isFromStaff: z.boolean(),
   mailboxId: idSchema,
   to: z.array(z.string()),
   cc: z.array(z.string()),
@@ -46,7 +71,30 @@ const mailEntrySchema = entrySchema.extend({
 });
 export type MailEntry = z.infer<typeof mailEntrySchema>;
 
+/** A mail that a person sent from the ticket. */
+const replyEntrySchema = entrySchema.extend({
+  kind: z.literal('reply'),
+  to: z.string(),
+  cc: z.array(z.string()),
+  body: textSchema,
+  attachments: z.array(attachmentInfoSchema),
+  /** Null while the command waits on the phone. The next four fields are empty until then. */
+  mailboxId: idSchema.nullable(),
+  subject: z.string(),
+  signature: z.string(),
+  messageId: z.string(),
+  /** The Message-IDs of the earlier mails, oldest first. */
+  references: z.array(z.string()),
+  deliveryStatus: z.enum(['sending', 'sent', 'failed']),
+  /** The cause of the last failed attempt. */
+  deliveryError: mailboxErrorSchema.nullable(),
+  /** The addresses that the mail server refused while it accepted the others. */
+  refusedRecipients: z.array(z.string()),
+});
+export type ReplyEntry = z.infer<typeof replyEntrySchema>;
+
 const ticketEventSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('acknowledged'), recipient: z.string()}),
   z.object({type: z.literal('created')}),
   z.object({type: z.literal('statusChanged'), statusName: z.string()}),
   z.object({
@@ -83,6 +131,7 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export const ticketEntrySchema = z.discriminatedUnion('kind', [
   noteEntrySchema,
   mailEntrySchema,
+  replyEntrySchema,
   historyEntrySchema,
 ]);
 export type TicketEntry = z.infer<typeof ticketEntrySchema>;

@@ -1,4 +1,5 @@
 import type {CommandType} from '@servitakt/domain';
+import {attachmentHandlers} from '../attachments/handlers';
 import {categoryHandlers} from '../categories/handlers';
 import {companyHandlers} from '../company/handlers';
 import {customerHandlers} from '../customers/handlers';
@@ -10,6 +11,7 @@ import {workflowHandlers} from '../workflow/handlers';
 import type {CommandHandler} from './CommandContext';
 
 export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
+  ...attachmentHandlers,
   ...categoryHandlers,
   ...companyHandlers,
   ...customerHandlers,

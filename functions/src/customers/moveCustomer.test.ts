@@ -71,7 +71,7 @@ test('a move that exceeds one transaction completes in the background', async ()
       const id = records.generateId();
       records.create(
         'ticketEntries',
-        buildNoteEntry({id, ticket, author: null}, 'Note'),
+        buildNoteEntry({id, ticket, author: null}, {body: 'Note'}),
       );
     }
   });

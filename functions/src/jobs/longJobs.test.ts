@@ -14,7 +14,7 @@ async function changeCustomerOfTicket(noteCount: number) {
         'ticketEntries',
         buildNoteEntry(
           {id: records.generateId(), ticket, author: null},
-          'Note',
+          {body: 'Note'},
         ),
       );
     }

@@ -1,8 +1,10 @@
 import type {ScheduleOptions} from 'firebase-functions/scheduler';
+import {deleteExpiredUploads} from '../attachments/uploads';
 import type {Dependencies} from '../dependencies';
 import {pollMailboxes} from '../mail/pollMailboxes';
 import {deliverDueMails} from '../outbox/outbox';
 import {expireTrials} from '../plans/expireTrials';
+import {deliverDueTicketMails} from '../outbox/ticketMails';
 
 interface ScheduledJob {
   /** `schedule` is in Europe/Berlin. */
@@ -20,6 +22,14 @@ export const scheduledJobs = {
   expireTrials: {
     options: {schedule: 'every 15 minutes'},
     run: expireTrials,
+  },
+  deliverDueTicketMails: {
+    options: {schedule: 'every 1 minutes', memory: '2GiB'},
+    run: deliverDueTicketMails,
+  },
+  deleteExpiredUploads: {
+    options: {schedule: 'every day 03:30', timeoutSeconds: 540},
+    run: deleteExpiredUploads,
   },
   pollMailboxes: {
     options: {schedule: 'every 1 minutes', timeoutSeconds: 120, memory: '2GiB'},

@@ -9,6 +9,7 @@ import {
   matchCategory,
   splitQuotedHistory,
   type Language,
+  type Mailbox,
   type MailEntry,
   type Ticket,
   type TicketCategory,
@@ -16,8 +17,11 @@ import {
 } from '@servitakt/domain';
 import {recordTicketCreation} from '../history/recordCustomerEvent';
 import {notifyOfMail} from '../notifications/ticketNotifications';
+import {queueTicketMails} from '../outbox/outbox';
 import type {RecordTransaction} from '../records/RecordTransaction';
+import {needsAcknowledgement} from './acknowledgements';
 import type {IncomingMail} from './incomingMail';
+import {attachMailFiles} from './mailFiles';
 import {buildTicketTitle, prependProblemNotice} from './mailTexts';
 import {SenderDirectory} from './SenderDirectory';
 import {ThreadIndex} from './ThreadIndex';
@@ -29,7 +33,7 @@ export type ImportResult =
 type SenderKind = 'customer' | 'staff' | 'unverified';
 
 interface ImportContext {
-  mailboxId: string;
+  mailbox: Mailbox;
   /** The addresses of all the tenant's mailboxes. */
   ownAddresses: string[];
   language: Language;
@@ -42,6 +46,7 @@ export class MailImporter {
   private readonly senders: SenderDirectory;
   private readonly threads: ThreadIndex;
   private readonly idPrefix: string;
+  private readonly entryIdsToAcknowledge: string[] = [];
   private idCount = 0;
 
   constructor(
@@ -74,8 +79,17 @@ export class MailImporter {
     return mail.isReport ? {outcome: 'ignored'} : this.createTicket(mail);
   }
 
+  queueAcknowledgements(): void {
+    queueTicketMails(
+      this.records,
+      'acknowledgement',
+      this.entryIdsToAcknowledge,
+    );
+  }
+
   private async createTicket(mail: IncomingMail): Promise<ImportResult> {
-    const {language, statuses, categories} = this.context;
+    const {language, statuses, categories, mailbox, ownAddresses} =
+      this.context;
     const sender = await this.senders.findSender(mail.from);
     const number = await this.records.allocateNumber('tickets');
     const ticket = this.records.create(
@@ -98,11 +112,14 @@ export class MailImporter {
     this.threads.addTicket(number, ticket.id);
     recordTicketCreation(this.records, ticket);
     // What a first mail quotes or forwards is the request itself, so it stays in the body.
-    const entryId = this.storeMail(ticket, mail, {
+    const entryId = await this.storeMail(ticket, mail, {
       body: mail.text,
       quotedBody: '',
       unverifiedSender: false,
+      isFromStaff: false,
     });
+    if (needsAcknowledgement(mail, mailbox, ownAddresses))
+      this.entryIdsToAcknowledge.push(entryId);
     return {outcome: 'created', ticketId: ticket.id, entryId};
   }
 
@@ -111,9 +128,10 @@ export class MailImporter {
     mail: IncomingMail,
   ): Promise<ImportResult> {
     const senderKind = await this.classifySender(ticket, mail.from);
-    const entryId = this.storeMail(ticket, mail, {
+    const entryId = await this.storeMail(ticket, mail, {
       ...splitQuotedHistory(mail.text),
       unverifiedSender: senderKind === 'unverified',
+      isFromStaff: senderKind === 'staff',
     });
     if (ticket.isClosed && senderKind === 'customer' && !mail.isAutomatic) {
       this.reopenTicket(ticket);
@@ -154,16 +172,20 @@ export class MailImporter {
   }
 
   /** Returns the id of the new entry. */
-  private storeMail(
+  private async storeMail(
     ticket: Ticket,
     mail: IncomingMail,
     {
       body,
       quotedBody,
       unverifiedSender,
-    }: Pick<MailEntry, 'body' | 'quotedBody' | 'unverifiedSender'>,
-  ): string {
-    const {mailboxId, ownAddresses, language} = this.context;
+      isFromStaff,
+    }: Pick<
+      MailEntry,
+      'body' | 'quotedBody' | 'unverifiedSender' | 'isFromStaff'
+    >,
+  ): Promise<string> {
+    const {mailbox, ownAddresses, language} = this.context;
     const {messageId, from, to, cc, replyTo} = mail;
     const participants = [
       ...new Set([from, replyTo ?? from, ...to, ...cc]),
@@ -173,11 +195,12 @@ export class MailImporter {
       ticket.id,
       unverifiedSender ? [] : participants,
     );
-    return this.records.create('ticketEntries', {
+    const entry = this.records.create('ticketEntries', {
       ...buildEntryFields({id: this.generateOrderedId(), ticket, author: null}),
       kind: 'mail',
       authorName: mail.fromName,
-      mailboxId,
+      isPublic: !unverifiedSender && !isFromStaff,
+      mailboxId: mailbox.id,
       messageId,
       from,
       to,
@@ -186,11 +209,15 @@ export class MailImporter {
       subject: mail.subject,
       body: prependProblemNotice(body, mail, language),
       quotedBody,
-      attachmentNames: mail.attachmentNames,
+      attachments: mail.attachments.map(({info}) => info),
+      original: mail.original?.info ?? null,
       receivedAt: mail.receivedAt,
       isAutomatic: mail.isAutomatic,
       unverifiedSender,
-    }).id;
+      isFromStaff,
+    });
+    await attachMailFiles(this.records, mail, entry);
+    return entry.id;
   }
 
   /** The records of one transaction share `createdAt`, and Firestore breaks that tie by id. */

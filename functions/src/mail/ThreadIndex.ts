@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {
   buildQuery,
+  getRecordPath,
   mailQueries,
   parseTicketTags,
   ticketQueries,
@@ -8,11 +9,27 @@ import {
   type Ticket,
 } from '@servitakt/domain';
 import DataLoader from 'dataloader';
+import type {Firestore} from 'firebase-admin/firestore';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import type {IncomingMail} from './incomingMail';
 
 function hashMessageId(messageId: string): string {
   return createHash('sha256').update(messageId).digest('hex');
+}
+
+/** Returns those of `messageIds` that the tenant has imported or sent. */
+export async function findKnownMessageIds(
+  firestore: Firestore,
+  tenantId: string,
+  messageIds: string[],
+): Promise<Set<string>> {
+  if (messageIds.length === 0) return new Set();
+  const snapshots = await firestore.getAll(
+    ...messageIds.map(id =>
+      firestore.doc(getRecordPath(tenantId, 'knownMails', hashMessageId(id))),
+    ),
+  );
+  return new Set(messageIds.filter((_, index) => snapshots[index]?.exists));
 }
 
 /** Relates mail to tickets. Unlike a query, it also sees what its transaction has added. */

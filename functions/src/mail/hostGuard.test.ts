@@ -1,4 +1,5 @@
 import {buildImapOptions} from '../integrations/imap/imapClient';
+import {checkSmtpLogin} from '../integrations/smtp/mailboxSender';
 import {
   publicHostPolicy,
   resolveAllowedAddress,
@@ -65,4 +66,23 @@ test('the client addresses the checked IP address and requires TLS for the host 
     servername: HOST,
     doSTARTTLS: true,
   });
+});
+
+test('the SMTP client asks the guard before it connects', async () => {
+  const hostPolicy = {
+    ...publicHostPolicy,
+    resolveHost: jest.fn().mockResolvedValue([]),
+  };
+
+  await expect(
+    checkSmtpLogin({
+      host: HOST,
+      port: 587,
+      security: 'starttls',
+      username: 'support',
+      password: 'password',
+      hostPolicy,
+    }),
+  ).rejects.toMatchObject({kind: 'hostNotFound'});
+  expect(hostPolicy.resolveHost).toHaveBeenCalledWith(HOST);
 });

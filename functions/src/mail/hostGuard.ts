@@ -1,6 +1,8 @@
 import {lookup} from 'node:dns/promises';
+import {isIP} from 'node:net';
+import type {MailServer} from '@servitakt/domain';
 import ipaddr from 'ipaddr.js';
-import {PollError} from './PollError';
+import {MailboxAccessError} from './MailboxAccessError';
 
 export interface HostPolicy {
   /** Returns every IP address of `host`, the preferred one first. */
@@ -29,12 +31,29 @@ export async function resolveAllowedAddress(
   host: string,
 ): Promise<string> {
   const addresses = await resolveHost(host).catch((error: unknown) => {
-    throw new PollError('hostNotFound', error);
+    throw new MailboxAccessError('hostNotFound', error);
   });
-  if (!addresses[0]) throw new PollError('hostNotFound');
+  if (!addresses[0]) throw new MailboxAccessError('hostNotFound');
   const isAllowed = addresses.every(address =>
     allowedRanges.some(range => range === ipaddr.process(address).range()),
   );
-  if (!isAllowed) throw new PollError('hostNotAllowed');
+  if (!isAllowed) throw new MailboxAccessError('hostNotAllowed');
   return addresses[0];
+}
+
+export interface ServerAccount extends MailServer {
+  username: string;
+  password: string;
+  hostPolicy: HostPolicy;
+}
+
+/** Returns the checked IP address to connect to, and the name that its certificate must have. */
+export async function resolveServerAddress({
+  host,
+  hostPolicy,
+}: ServerAccount): Promise<{host: string; servername: string | undefined}> {
+  return {
+    host: await resolveAllowedAddress(hostPolicy, host),
+    servername: isIP(host) ? undefined : host,
+  };
 }

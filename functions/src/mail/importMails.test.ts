@@ -96,7 +96,7 @@ describe('a new mail', () => {
 
     expect(await getLastMail()).toMatchObject({
       body: 'Grüße',
-      attachmentNames: ['log.txt'],
+      attachments: [{name: 'log.txt'}],
     });
   });
 

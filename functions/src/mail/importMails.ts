@@ -10,14 +10,16 @@ import type {Dependencies} from '../dependencies';
 import {hasGrpcStatus} from '../records/firestoreErrors';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
 import type {IncomingMail, RawMail} from './incomingMail';
+import {uploadLargeMailFiles} from './mailFiles';
 import {MailImporter, type ImportResult} from './MailImporter';
 import {parseMail} from './parseMail';
 
 function commitMails(
   dependencies: Dependencies,
-  {id: mailboxId, tenantId}: Mailbox,
+  mailbox: Mailbox,
   mails: IncomingMail[],
 ): Promise<ImportResult[]> {
+  const {tenantId} = mailbox;
   return runAuditedTransaction(
     dependencies,
     {tenantId, cause: 'importMails'},
@@ -29,7 +31,7 @@ function commitMails(
         records.listAll(buildQuery(mailQueries.mailboxes)),
       ]);
       const importer = new MailImporter(records, {
-        mailboxId,
+        mailbox,
         ownAddresses: mailboxes.map(({email}) => email),
         language,
         statuses,
@@ -38,6 +40,7 @@ function commitMails(
       await importer.prefetchRecords(mails);
       const results: ImportResult[] = [];
       for (const mail of mails) results.push(await importer.importMail(mail));
+      importer.queueAcknowledgements();
       return results;
     },
   );
@@ -86,9 +89,10 @@ export async function importMails(
   rawMails: RawMail[],
 ): Promise<ImportResult[]> {
   if (rawMails.length === 0) return [];
-  return commitOrSplitMails(
-    dependencies,
-    mailbox,
-    await Promise.all(rawMails.map(parseMail)),
+  const mails = await Promise.all(
+    rawMails.map(rawMail => parseMail(mailbox.tenantId, rawMail)),
   );
+  for (const mail of mails)
+    await uploadLargeMailFiles(dependencies, mailbox.tenantId, mail);
+  return commitOrSplitMails(dependencies, mailbox, mails);
 }

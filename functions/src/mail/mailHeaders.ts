@@ -10,7 +10,7 @@ const MAX_ANCESTOR_COUNT = 20;
 
 type MailHeaders = Omit<
   IncomingMail,
-  'messageId' | 'text' | 'attachmentNames' | 'receivedAt' | 'problem'
+  'messageId' | 'text' | 'attachments' | 'original' | 'receivedAt' | 'problem'
 > & {messageId: string | null};
 
 /** Returns the undecoded value of the first header `name` in lower case, or '' if it is absent. */
@@ -67,7 +67,7 @@ function isAutomatic(mail: ParsedMail): boolean {
   );
 }
 
-function normalizeLine(text: string, maxLength: number): string {
+export function normalizeLine(text: string, maxLength: number): string {
   return truncateText(text.replace(/[\s\p{Cc}]+/gu, ' ').trim(), maxLength);
 }
 
@@ -87,6 +87,11 @@ export function readMailHeaders(mail: ParsedMail): MailHeaders {
     replyTo: listAddresses(mail.replyTo)[0] ?? null,
     subject: normalizeLine(mail.subject ?? '', MAX_HEADER_LENGTH),
     isAutomatic: isAutomatic(mail),
+    refusesAutoReply:
+      getHeaderValue(mail, 'list-id') !== '' ||
+      /\b(all|autoreply)\b/.test(
+        getHeaderValue(mail, 'x-auto-response-suppress'),
+      ),
     isReport: isReport(mail),
     isBounce: isBounce(mail),
   };

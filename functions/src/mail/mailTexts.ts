@@ -1,5 +1,11 @@
-import {MAX_NAME_LENGTH, type Language} from '@servitakt/domain';
-import {MAX_MAIL_MEGABYTES, type IncomingMail} from './incomingMail';
+import {
+  MAX_ATTACHMENT_MEGABYTES,
+  MAX_NAME_LENGTH,
+  type Language,
+  type Tenant,
+  type Ticket,
+} from '@servitakt/domain';
+import type {IncomingMail} from './incomingMail';
 import {truncateText} from './truncateText';
 
 const TEXTS = {
@@ -8,7 +14,7 @@ const TEXTS = {
     unreadable: 'Nicht lesbare E-Mail',
     malformed:
       'Diese E-Mail ist beschädigt und konnte nicht gelesen werden. Das Original liegt im Postfach.',
-    tooLarge: `Diese E-Mail ist größer als ${MAX_MAIL_MEGABYTES} MB und wurde ohne Inhalt übernommen. Das Original liegt im Postfach.`,
+    tooLarge: `Diese E-Mail ist größer als ${MAX_ATTACHMENT_MEGABYTES} MB und wurde ohne Inhalt übernommen. Das Original liegt im Postfach.`,
     truncated:
       'Diese E-Mail ist sehr lang und wurde gekürzt. Das Original liegt im Postfach.',
   },
@@ -17,7 +23,7 @@ const TEXTS = {
     unreadable: 'Unreadable mail',
     malformed:
       'This mail is damaged and could not be read. The original is in the mailbox.',
-    tooLarge: `This mail is larger than ${MAX_MAIL_MEGABYTES} MB and was imported without its content. The original is in the mailbox.`,
+    tooLarge: `This mail is larger than ${MAX_ATTACHMENT_MEGABYTES} MB and was imported without its content. The original is in the mailbox.`,
     truncated:
       'This mail is very long and was shortened. The original is in the mailbox.',
   },
@@ -39,4 +45,16 @@ export function prependProblemNotice(
   language: Language,
 ): string {
   return problem ? `${TEXTS[language][problem]}\n\n${body}`.trim() : body;
+}
+
+/** It repeats nothing of the received text, so that it cannot relay spam to a forged sender. */
+export function buildAcknowledgementText(
+  {number}: Ticket,
+  {language, name}: Tenant,
+): string {
+  const tag = `[#${String(number)}]`;
+  return {
+    de: `Guten Tag,\n\nvielen Dank für Ihre Nachricht. Wir bearbeiten sie als Ticket ${tag} und melden uns bei Ihnen.\n\nWenn Sie etwas ergänzen möchten, antworten Sie einfach auf diese E-Mail.\n\n${name}`,
+    en: `Hello,\n\nThank you for your message. We are handling it as ticket ${tag} and will get back to you.\n\nTo add anything, simply reply to this mail.\n\n${name}`,
+  }[language];
 }

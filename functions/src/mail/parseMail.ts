@@ -1,5 +1,4 @@
 import {createHash} from 'node:crypto';
-import {MAX_NAME_LENGTH} from '@servitakt/domain';
 import * as logger from 'firebase-functions/logger';
 import {compile} from 'html-to-text';
 import {simpleParser, type ParsedMail} from 'mailparser';
@@ -9,13 +8,14 @@ import {
   type MailProblem,
   type RawMail,
 } from './incomingMail';
+import {extractFiles} from './mailFiles';
 import {getHeaderValue, readMailHeaders} from './mailHeaders';
+import {DERIVED_ID_SUFFIX} from './replyHeaders';
 import {truncateText} from './truncateText';
 
 /** At 3 bytes a character, this stays below Firestore's 1 MiB per document. */
 const MAX_TEXT_LENGTH = 200_000;
 const MAX_HTML_LENGTH = 5_000_000;
-const MAX_ATTACHMENT_COUNT = 100;
 /** How much of an unparsable mail is searched for headers. */
 const MAX_RECOVERED_BYTES = 32 * 1024;
 
@@ -131,11 +131,14 @@ function deriveMessageId(
   const hash = createHash('sha256')
     .update(JSON.stringify(content))
     .digest('hex');
-  return `<${hash}@content-hash.invalid>`;
+  return `<${hash}${DERIVED_ID_SUFFIX}`;
 }
 
 /** Returns a mail for every input. One that cannot be read in full has a `problem`. */
-export async function parseMail(rawMail: RawMail): Promise<IncomingMail> {
+export async function parseMail(
+  tenantId: string,
+  rawMail: RawMail,
+): Promise<IncomingMail> {
   const decodedMail = await decodeMail(rawMail);
   const {mail, text, problem} = decodedMail;
   const headers = readMailHeaders(mail);
@@ -143,10 +146,7 @@ export async function parseMail(rawMail: RawMail): Promise<IncomingMail> {
     ...headers,
     messageId: headers.messageId ?? deriveMessageId(decodedMail, rawMail.size),
     text: truncateText(text, MAX_TEXT_LENGTH),
-    attachmentNames: mail.attachments
-      .flatMap(({filename}) => filename ?? [])
-      .slice(0, MAX_ATTACHMENT_COUNT)
-      .map(name => truncateText(name, MAX_NAME_LENGTH)),
+    ...extractFiles(tenantId, rawMail, mail),
     receivedAt: rawMail.receivedAt,
     problem,
   };

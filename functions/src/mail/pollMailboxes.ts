@@ -3,50 +3,26 @@ import {
   getRecordPath,
   type Mailbox,
   type MailboxState,
-  type RecordOf,
 } from '@servitakt/domain';
 import * as logger from 'firebase-functions/logger';
 import type {Dependencies} from '../dependencies';
-import {fetchNewMails} from '../integrations/imap/fetchNewMails';
 import {decodeRecord} from '../records/firestoreQuery';
-import {decryptCredential} from './credentialCipher';
 import {importMails} from './importMails';
 import type {ImportResult} from './MailImporter';
-import {PollError} from './PollError';
+import {getMailboxError, MailboxAccessError} from './MailboxAccessError';
+import {openMailbox} from './mailboxClient';
+import {findKnownMessageIds} from './ThreadIndex';
 
 /** After this time a poll starts no further batch; the next poll continues at the cursor. */
 const POLL_TIME_LIMIT_MS = 30_000;
 
-async function readMailboxRecord<
-  Name extends 'mailboxSecrets' | 'mailboxStates',
->(
+async function readState(
   {firestore}: Dependencies,
   {tenantId, id}: Mailbox,
-  collection: Name,
-): Promise<RecordOf<Name>> {
-  return decodeRecord<Name>(
-    await firestore.doc(getRecordPath(tenantId, collection, id)).get(),
+): Promise<MailboxState> {
+  return decodeRecord<'mailboxStates'>(
+    await firestore.doc(getRecordPath(tenantId, 'mailboxStates', id)).get(),
   );
-}
-
-async function readPassword(
-  dependencies: Dependencies,
-  mailbox: Mailbox,
-): Promise<string> {
-  const {passwordCipher} = await readMailboxRecord(
-    dependencies,
-    mailbox,
-    'mailboxSecrets',
-  );
-  try {
-    return decryptCredential(
-      dependencies.secrets.credentialKey,
-      mailbox,
-      passwordCipher,
-    );
-  } catch (error) {
-    throw new PollError('credentialsUnreadable', error);
-  }
 }
 
 /** The state is no business data and changes with every poll, so it bypasses the audit trail. */
@@ -69,18 +45,19 @@ export async function pollMailbox(
   dependencies: Dependencies,
   mailbox: Mailbox,
 ): Promise<ImportResult[]> {
-  const {getNow, hostPolicy} = dependencies;
+  const {firestore, getNow} = dependencies;
   const deadline = getNow() + POLL_TIME_LIMIT_MS;
   const results: ImportResult[] = [];
   try {
-    const [password, state] = await Promise.all([
-      readPassword(dependencies, mailbox),
-      readMailboxRecord(dependencies, mailbox, 'mailboxStates'),
-    ]);
-    const batches = fetchNewMails(
-      {...mailbox.imap, password, hostPolicy},
-      {cursor: state.cursor, importFromAt: mailbox.importFromAt},
-    );
+    const state = await readState(dependencies, mailbox);
+    if (state.lastError && state.lastError.retryAt > getNow()) return results;
+    const client = await openMailbox(dependencies, mailbox);
+    const batches = client.fetchNewMails({
+      cursor: state.cursor,
+      importFromAt: mailbox.importFromAt,
+      findKnownIds: messageIds =>
+        findKnownMessageIds(firestore, mailbox.tenantId, messageIds),
+    });
     for await (const {mails, cursor} of batches) {
       results.push(...(await importMails(dependencies, mailbox, mails)));
       await updateState(dependencies, mailbox, {cursor});
@@ -91,13 +68,17 @@ export async function pollMailbox(
       lastError: null,
     });
   } catch (error) {
-    const kind = error instanceof PollError ? error.kind : 'internal';
+    const kind = getMailboxError(error);
+    const retryAfterMs =
+      error instanceof MailboxAccessError ? error.retryAfterMs : 0;
     const log = kind === 'internal' ? logger.error : logger.warn;
     log(
       `Poll of mailbox id=${mailbox.id} tenantId=${mailbox.tenantId} failed`,
       error,
     );
-    await updateState(dependencies, mailbox, {lastError: {kind, at: getNow()}});
+    await updateState(dependencies, mailbox, {
+      lastError: {kind, at: getNow(), retryAt: getNow() + retryAfterMs},
+    });
   }
   return results;
 }

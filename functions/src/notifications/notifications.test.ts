@@ -201,7 +201,11 @@ test.each([
   async (fileName, isFromCustomer, expectedKinds) => {
     const ticket = await createAssignedTicket(technician);
     const source = readFileSync(join(__dirname, '../mail/fixtures', fileName));
-    const mail = await parseMail({source, size: source.length, receivedAt: 0});
+    const mail = await parseMail(tenant.id, {
+      source,
+      size: source.length,
+      receivedAt: 0,
+    });
 
     await tenant.changeRecords(records =>
       notifyOfMail(records, ticket, mail, isFromCustomer),

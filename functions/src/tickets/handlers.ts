@@ -9,6 +9,7 @@ import {
   listEditEvents,
   workflowQueries,
 } from '@servitakt/domain';
+import {attachUploads} from '../attachments/attachments';
 import type {CommandHandler} from '../commands/CommandContext';
 import {
   recordTicketClosure,
@@ -92,17 +93,19 @@ const changeTicketStatus: CommandHandler<'changeTicketStatus'> = async (
 
 const addTicketNote: CommandHandler<'addTicketNote'> = async (
   context,
-  {id, ticketId, body},
+  {id, ticketId, body, attachments = []},
 ) => {
   const ticket = await context.getVisible('tickets', ticketId);
-  context.records.create(
+  const {records, caller} = context;
+  const note = records.create(
     'ticketEntries',
-    buildNoteEntry({id, ticket, author: context.caller}, body),
+    buildNoteEntry({id, ticket, author: caller}, {body, attachments}),
   );
   await notifyAssignee(context.records, ticket, {
     kind: 'noteAdded',
     authorName: context.caller.name,
   });
+  await attachUploads(records, attachments, caller.id, note);
 };
 
 export const ticketHandlers = {

@@ -1,5 +1,6 @@
 import {buildQuery, ticketQueries} from '@servitakt/domain';
 import {ticketEventScopeStep} from '../history/eventSteps';
+import {refreshAttachmentScopeStep} from '../attachments/refreshAttachmentScope';
 import {defineJobStep} from '../jobs/jobStep';
 import {ticketNotificationsStep} from '../notifications/scopeSteps';
 
@@ -14,4 +15,5 @@ export const refreshTicketScopeSteps = [
   ),
   ticketNotificationsStep,
   ticketEventScopeStep,
+  refreshAttachmentScopeStep,
 ];

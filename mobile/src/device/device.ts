@@ -1,8 +1,9 @@
 import type {Language} from '@servitakt/domain';
+import type {FileAccess} from './files';
 
 export type Unsubscribe = () => void;
 
-export type DevicePermission = 'notifications';
+export type DevicePermission = 'camera' | 'notifications';
 
 /** `undetermined`: the app may ask. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
@@ -15,7 +16,7 @@ export interface LocalNotification {
 }
 
 /** What the app needs from the phone. Each entry point hands in one implementation. */
-export interface Device {
+export interface Device extends FileAccess {
   generateId: () => string;
   getLanguage: () => Language;
   /** Calls `listener` with the current state and after each change. */

@@ -7,6 +7,7 @@ import {BackHandler} from 'react-native';
 import type {Device} from './device';
 import {nativeNotifications} from './nativeNotifications';
 import {nativePermissions} from './nativePermissions';
+import {nativeFileAccess} from './nativeFileAccess';
 
 // NetInfo would otherwise poll a Google host. Firestore reports whether the server is reachable.
 NetInfo.configure({reachabilityShouldRun: () => false});
@@ -21,6 +22,7 @@ const HAPTIC_EFFECTS = {
 export const nativeDevice: Device = {
   ...nativeNotifications,
   ...nativePermissions,
+  ...nativeFileAccess,
   generateId: () => randomUUID(),
   getLanguage: () => (getLocales()[0].languageCode === 'de' ? 'de' : 'en'),
   // `isConnected` is null while unknown, which must not block requests.

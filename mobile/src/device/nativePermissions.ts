@@ -1,3 +1,4 @@
+import * as ImagePicker from 'expo-image-picker';
 import {openSettings} from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import type {Device, DevicePermission, PermissionStatus} from './device';
@@ -13,6 +14,10 @@ const PERMISSION_APIS: Record<
   DevicePermission,
   Record<'get' | 'request', () => Promise<PermissionResponse>>
 > = {
+  camera: {
+    get: () => ImagePicker.getCameraPermissionsAsync(),
+    request: () => ImagePicker.requestCameraPermissionsAsync(),
+  },
   notifications: {
     get: () => Notifications.getPermissionsAsync(),
     request: async () => {

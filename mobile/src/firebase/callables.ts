@@ -10,6 +10,8 @@ import type {
   PasswordChange,
   PasswordChangeResult,
   ListPrices,
+  MailboxAccess,
+  MailboxTestResult,
 } from '@servitakt/domain';
 import {
   httpsCallable,
@@ -24,6 +26,7 @@ interface Callables {
   executeCommands: {input: {commands: Command[]}; output: CommandBatchResult};
   getListPrices: {input: null; output: ListPrices};
   requestSignInCode: {input: CodeRequest; output: CodeRequestResult};
+  testMailbox: {input: MailboxAccess; output: MailboxTestResult};
   verifySignInCode: {input: CodeVerification; output: CodeVerificationResult};
 }
 

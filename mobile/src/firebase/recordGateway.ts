@@ -8,6 +8,7 @@ import {
   getTotalOrder,
   type CollectionName,
   type RecordMetadata,
+  type RecordOf,
   type RecordQuery,
 } from '@servitakt/domain';
 import * as firestore from 'firebase/firestore';
@@ -115,6 +116,19 @@ export class RecordGateway {
       // A refusal is an answer from the server.
       () => listener(true),
     );
+  }
+
+  /** Reads a record once, past the app's cache. Rejects if it does not exist. */
+  async fetchRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<RecordOf<Name>> {
+    const snapshot = await limitDuration(
+      firestore.getDocFromServer(this.getReference(collection, id)),
+    );
+    if (!snapshot.exists())
+      throw new Error(`No record id=${id} in collection=${collection}`);
+    return decodeRow(snapshot) as RecordOf<Name>;
   }
 
   async fetchAggregate(query: RecordQuery): Promise<Aggregate> {

@@ -26,6 +26,14 @@ import {
   UserEditScreen,
   UserInviteScreen,
 } from '@app/features/organisation';
+import {ImageViewerScreen} from '@app/features/attachments';
+import {
+  CannedRepliesScreen,
+  MailboxCreateScreen,
+  MailboxEditScreen,
+  MailboxesScreen,
+  SignatureScreen,
+} from '@app/features/mail';
 import {ProfileScreen, SettingsScreen} from '@app/features/settings';
 import {SyncScreen} from '@app/features/sync';
 import {
@@ -116,6 +124,20 @@ export function AppNavigator(): ReactElement {
       />
       <Stack.Screen name="Departments" component={DepartmentsScreen} />
       <Stack.Screen name="Roles" component={RolesScreen} />
+      <Stack.Screen name="Mailboxes" component={MailboxesScreen} />
+      <Stack.Screen
+        name="MailboxCreate"
+        component={MailboxCreateScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="MailboxEdit"
+        component={MailboxEditScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen name="CannedReplies" component={CannedRepliesScreen} />
+      <Stack.Screen name="Signature" component={SignatureScreen} />
+      <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Group
         screenLayout={({children}) => (

@@ -54,6 +54,12 @@ export type StackRoutes = {
   UserEdit: {userId: string};
   Departments: undefined;
   Roles: undefined;
+  Mailboxes: undefined;
+  MailboxCreate: {provider: string};
+  MailboxEdit: {mailboxId: string};
+  CannedReplies: undefined;
+  Signature: undefined;
+  ImageViewer: {uri: string; name: string; contentType: string};
   Sync: undefined;
 };
 

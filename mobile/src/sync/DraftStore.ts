@@ -17,6 +17,10 @@ export class DraftStore {
     return this.textByKey.get(this.keyPrefix + draftId) ?? '';
   }
 
+  containsText(searchText: string): boolean {
+    return [...this.textByKey.values()].some(text => text.includes(searchText));
+  }
+
   setText(draftId: string, text: string): Promise<void> {
     const key = this.keyPrefix + draftId;
     this.textByKey.set(key, text);

@@ -4,6 +4,7 @@ import type {Device, Unsubscribe} from '@app/device/device';
 import type {Session} from '@app/firebase/authGateway';
 import type {Backend} from '@app/firebase/createBackend';
 import type {RecordGateway} from '@app/firebase/recordGateway';
+import {AttachmentFiles} from './AttachmentFiles';
 import {createConnectionStore} from './connection';
 import {DraftStore} from './DraftStore';
 import {LiveSources} from './LiveSources';
@@ -33,6 +34,7 @@ export class SyncClient {
   readonly sources: LiveSources;
   readonly queue: WriteQueue;
   readonly drafts: DraftStore;
+  readonly files: AttachmentFiles;
   readonly sender: QueueSender;
   private subscriptions: Unsubscribe[] = [];
 
@@ -63,9 +65,19 @@ export class SyncClient {
       device.generateId,
     );
     this.drafts = new DraftStore(getKeyPrefix('drafts', session));
+    this.files = new AttachmentFiles(
+      device.files,
+      session.userId,
+      backend.callFunction,
+      this.records,
+    );
     this.sender = new QueueSender(
       this.queue,
-      {callFunction: backend.callFunction, records: this.records},
+      {
+        callFunction: backend.callFunction,
+        records: this.records,
+        files: this.files,
+      },
       this.connection,
       session.userId,
     );
@@ -77,6 +89,7 @@ export class SyncClient {
       this.queue.restore(),
       this.drafts.restore(),
     ]);
+    await this.removeUnusedFiles();
     this.subscriptions = [
       this.device.watchConnection(isDeviceConnected => {
         this.connection.setState({isDeviceConnected});
@@ -94,5 +107,19 @@ export class SyncClient {
     this.sources.stopAll();
     this.queryClient.clear();
     for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  /** A failure costs only storage, so it does not stop the start. */
+  private removeUnusedFiles(): Promise<void> {
+    const writesJson = JSON.stringify(
+      this.queue.entries.map(({write}) => write),
+    );
+    return this.files
+      .removeUnusedFiles(
+        id => writesJson.includes(id) || this.drafts.containsText(id),
+      )
+      .catch((error: unknown) =>
+        console.warn('Unused attachments were not removed', error),
+      );
   }
 }

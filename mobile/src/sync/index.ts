@@ -8,6 +8,6 @@ export {useOnlineCommand} from './hooks/useOnlineCommand';
 export {useRecord, useRecords} from './hooks/useRecords';
 export {useSearch} from './hooks/useSearch';
 export type {LoadStatus, RecordList} from './hooks/useSource';
-export {useSubmit} from './hooks/useSubmit';
+export {useSubmit, type Prediction} from './hooks/useSubmit';
 export {formatCount, useTotals} from './hooks/useTotals';
 export {predictCreate, predictUpdate} from './pendingChange';

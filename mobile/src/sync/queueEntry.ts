@@ -1,5 +1,6 @@
 import {
   SCHEMA_VERSION,
+  type AttachmentInfo,
   type CollectionName,
   type CommandType,
   type Failure,
@@ -9,7 +10,13 @@ import {
 import type {PendingChange} from './pendingChange';
 
 export type Write =
-  | {kind: 'command'; type: CommandType; payload: object}
+  | {
+      kind: 'command';
+      type: CommandType;
+      payload: object;
+      /** Uploaded from the device before the command is sent. */
+      files?: AttachmentInfo[];
+    }
   | {
       kind: 'ownRecord';
       collection: CollectionName;

@@ -6,11 +6,13 @@ import {
 import type {CallFunction} from '@app/firebase/callables';
 import type {RecordGateway} from '@app/firebase/recordGateway';
 import {getErrorKind} from '@app/firebase/requestError';
+import type {AttachmentFiles} from './AttachmentFiles';
 import type {EntryState, QueueEntry} from './queueEntry';
 
 export interface Transport {
   callFunction: CallFunction;
   records: Pick<RecordGateway, 'writeOwnRecord' | 'watchRecord'>;
+  files: Pick<AttachmentFiles, 'uploadFile'>;
 }
 
 function getStateAfter(result: CommandResult): EntryState {
@@ -20,7 +22,7 @@ function getStateAfter(result: CommandResult): EntryState {
     : {status: 'acknowledged'};
 }
 
-/** Returns the commands at the start of `entries`, at most one batch. */
+/** Returns the commands at the start of `entries`, at most one batch. A command with files starts a new batch. */
 function takeCommands(entries: readonly QueueEntry[]): Command[] {
   const commands: Command[] = [];
   for (const {id, schemaVersion, createdAt, write} of entries.slice(
@@ -28,6 +30,7 @@ function takeCommands(entries: readonly QueueEntry[]): Command[] {
     MAX_BATCH_SIZE,
   )) {
     if (write.kind !== 'command') break;
+    if (write.files?.length && commands.length > 0) break;
     commands.push({
       id,
       schemaVersion,
@@ -44,11 +47,12 @@ function takeCommands(entries: readonly QueueEntry[]): Command[] {
  * those that the server answered. A thrown error means that all stay queued.
  */
 export async function sendEntries(
-  {callFunction, records}: Transport,
+  {callFunction, records, files}: Transport,
   entries: readonly QueueEntry[],
 ): Promise<Map<string, EntryState>> {
   const [first] = entries;
-  if (first?.write.kind === 'ownRecord') {
+  if (!first) return new Map();
+  if (first.write.kind === 'ownRecord') {
     try {
       await records.writeOwnRecord(
         first.write.collection,
@@ -62,6 +66,10 @@ export async function sendEntries(
         [first.id, {status: 'rejected', failure: {kind: 'permissionDenied'}}],
       ]);
     }
+  }
+  for (const file of first.write.files ?? []) {
+    const failure = await files.uploadFile(file);
+    if (failure) return new Map([[first.id, {status: 'rejected', failure}]]);
   }
   const {results} = await callFunction('executeCommands', {
     commands: takeCommands(entries),

@@ -1,4 +1,5 @@
 import type {Rows} from '../row';
+import {attachmentRows} from './attachments';
 import {auditRows} from './audit';
 import {authRows} from './auth';
 import {backgroundRows} from './background';
@@ -12,6 +13,7 @@ import {ticketRows} from './tickets';
 import {workflowRows} from './workflow';
 
 export const rowsByCollection: Rows = {
+  ...attachmentRows,
   ...auditRows,
   ...authRows,
   ...backgroundRows,

@@ -1,30 +1,18 @@
-import {DAY_MS, type ImapCursor} from '@servitakt/domain';
+import {DAY_MS} from '@servitakt/domain';
 import type {FetchMessageObject, ImapFlow} from 'imapflow';
-import {MAX_MAIL_BYTES, type RawMail} from '../../mail/incomingMail';
-import {PollError} from '../../mail/PollError';
+import type {ServerAccount} from '../../mail/hostGuard';
 import {
-  convertToPollError,
-  createImapClient,
-  type ImapAccount,
-} from './imapClient';
+  MAX_BATCH_BYTES,
+  MAX_BATCH_MAIL_COUNT,
+  MAX_MAIL_BYTES,
+  type RawMail,
+} from '../../mail/incomingMail';
+import type {FetchRange, MailBatch} from '../../mail/mailboxClient';
+import {MailboxAccessError} from '../../mail/MailboxAccessError';
+import {convertImapError, createImapClient} from './imapClient';
 
 /** Ends a stalled session before the next scheduled poll, which waits for this one. */
 const SESSION_TIMEOUT_MS = 50_000;
-
-const MAX_BATCH_MAIL_COUNT = 50;
-/** Keeps the texts of a batch and their audit entries below Firestore's 10 MiB per commit. */
-const MAX_BATCH_BYTES = 1024 * 1024;
-
-interface FetchRange {
-  cursor: ImapCursor | null;
-  importFromAt: number;
-}
-
-interface MailBatch {
-  mails: RawMail[];
-  /** The cursor to store once `mails` are imported. */
-  cursor: ImapCursor;
-}
 
 interface MessageSummary {
   uid: number;
@@ -42,7 +30,7 @@ async function searchNewUids(
     {uid: `${lastUid + 1}:*`, since: new Date(importFromAt - DAY_MS)},
     {uid: true},
   );
-  if (!uids) throw new PollError('commandRefused');
+  if (!uids) throw new MailboxAccessError('commandRefused');
   // `n:*` includes the newest message even if its UID is below n.
   return uids
     .filter(uid => uid > lastUid)
@@ -124,7 +112,9 @@ async function* fetchBatches(
   const inbox = await client.mailboxOpen('INBOX', {readOnly: true});
   if (inbox.exists === 0) return;
   const uidValidity = String(inbox.uidValidity);
-  const lastUid = cursor?.uidValidity === uidValidity ? cursor.lastUid : 0;
+  const isCursorValid =
+    cursor && 'uidValidity' in cursor && cursor.uidValidity === uidValidity;
+  const lastUid = isCursorValid ? cursor.lastUid : 0;
   const uids = await searchNewUids(client, lastUid, importFromAt);
 
   for (let index = 0; index < uids.length; index += MAX_BATCH_MAIL_COUNT) {
@@ -146,9 +136,8 @@ async function* fetchBatches(
   }
 }
 
-/** Yields the inbox's messages after `range.cursor`, oldest first. It changes nothing on the server. */
 export async function* fetchNewMails(
-  account: ImapAccount,
+  account: ServerAccount,
   range: FetchRange,
 ): AsyncGenerator<MailBatch> {
   const client = await createImapClient(account);
@@ -158,9 +147,22 @@ export async function* fetchNewMails(
     yield* fetchBatches(client, range);
     await client.logout();
   } catch (error) {
-    throw convertToPollError(error);
+    throw convertImapError(error);
   } finally {
     clearTimeout(timeout);
+    client.close();
+  }
+}
+
+export async function checkInbox(account: ServerAccount): Promise<void> {
+  const client = await createImapClient(account);
+  try {
+    await client.connect();
+    await client.mailboxOpen('INBOX', {readOnly: true});
+    await client.logout();
+  } catch (error) {
+    throw convertImapError(error);
+  } finally {
     client.close();
   }
 }

@@ -1,28 +1,16 @@
-import {isIP} from 'node:net';
-import type {ImapSettings, MailboxError} from '@servitakt/domain';
+import type {MailboxError} from '@servitakt/domain';
 import {ImapFlow, type ImapFlowOptions} from 'imapflow';
-import {resolveAllowedAddress, type HostPolicy} from '../../mail/hostGuard';
-import {PollError} from '../../mail/PollError';
+import {resolveServerAddress, type ServerAccount} from '../../mail/hostGuard';
+import {MailboxAccessError} from '../../mail/MailboxAccessError';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export interface ImapAccount extends ImapSettings {
-  password: string;
-  hostPolicy: HostPolicy;
-}
-
-/** Addresses the IP address that the host guard checked, and verifies the certificate for `host`. */
-export async function buildImapOptions({
-  host,
-  port,
-  security,
-  username,
-  password,
-  hostPolicy,
-}: ImapAccount): Promise<ImapFlowOptions> {
+export async function buildImapOptions(
+  account: ServerAccount,
+): Promise<ImapFlowOptions> {
+  const {port, security, username, password, hostPolicy} = account;
   return {
-    host: await resolveAllowedAddress(hostPolicy, host),
-    servername: isIP(host) ? undefined : host,
+    ...(await resolveServerAddress(account)),
     port,
     secure: security === 'tls',
     doSTARTTLS: security === 'starttls' && hostPolicy.requiresStartTls,
@@ -35,7 +23,7 @@ export async function buildImapOptions({
 }
 
 export async function createImapClient(
-  account: ImapAccount,
+  account: ServerAccount,
 ): Promise<ImapFlow> {
   const client = new ImapFlow(await buildImapOptions(account));
   // A connection error also rejects the pending command. Without a listener it would end the process.
@@ -61,8 +49,11 @@ function classifyImapError({
   return responseStatus ? 'commandRefused' : 'unreachable';
 }
 
-export function convertToPollError(error: unknown): PollError {
-  return error instanceof PollError
+export function convertImapError(error: unknown): MailboxAccessError {
+  return error instanceof MailboxAccessError
     ? error
-    : new PollError(classifyImapError(error as ImapErrorFields), error);
+    : new MailboxAccessError(
+        classifyImapError(error as ImapErrorFields),
+        error,
+      );
 }

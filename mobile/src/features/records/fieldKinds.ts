@@ -18,6 +18,7 @@ const GROUP_BY_FIELD: Record<string, string> = {
   billingMode: 'records.billingModes',
   color: 'workflow.colors',
   excludedHolidays: 'company.holidayNames',
+  deliveryStatus: 'tickets.deliveryStatuses',
   language: 'common.languages',
   plan: 'common.plans',
   priority: 'tickets.priorities',

@@ -7,6 +7,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gem from 'lucide-react-native/icons/gem';
 import Network from 'lucide-react-native/icons/network';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Signature from 'lucide-react-native/icons/signature';
 import Users from 'lucide-react-native/icons/users';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Tags from 'lucide-react-native/icons/tags';
@@ -128,5 +131,31 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     tone: 'progress',
     titleKey: 'plans.title',
     hintKey: 'plans.settingsHint',
+  },
+  {
+    group: 'personal',
+    route: 'Signature',
+    icon: Signature,
+    tone: 'progress',
+    titleKey: 'records.fields.signature',
+    hintKey: 'mail.signatureHint',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'Mailboxes',
+    icon: Inbox,
+    tone: 'info',
+    titleKey: 'mail.mailboxes',
+    hintKey: 'mail.mailboxesHint',
+    permission: 'manageMailboxes',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'CannedReplies',
+    icon: MessageSquareText,
+    tone: 'success',
+    titleKey: 'mail.cannedReplies',
+    hintKey: 'mail.cannedRepliesHint',
+    permission: 'manageCannedReplies',
   },
 ];

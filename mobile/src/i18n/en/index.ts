@@ -1,3 +1,4 @@
+import attachments from './attachments.json';
 import audit from './audit.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
@@ -8,6 +9,7 @@ import devicePermissions from './devicePermissions.json';
 import errors from './errors.json';
 import failures from './failures.json';
 import home from './home.json';
+import mail from './mail.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import organisation from './organisation.json';
@@ -25,6 +27,7 @@ import workflow from './workflow.json';
 import type {de} from '../de';
 
 export const en: typeof de = {
+  attachments,
   audit,
   auth,
   calendar,
@@ -35,6 +38,7 @@ export const en: typeof de = {
   errors,
   failures,
   home,
+  mail,
   more,
   navigation,
   organisation,

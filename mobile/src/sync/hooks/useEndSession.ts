@@ -16,8 +16,13 @@ export function useEndSession(): (reason: SessionEnd) => Promise<void> {
       await Promise.all([
         backend.auth.signOut(),
         client.cache.clear(),
+        client.files.clearDownloads(),
         ...(reason === 'signedOut'
-          ? [client.queue.clear(), client.drafts.clear()]
+          ? [
+              client.queue.clear(),
+              client.drafts.clear(),
+              client.files.clearPickedFiles(),
+            ]
           : []),
       ]);
     },

@@ -1,5 +1,6 @@
 import {
   FailureError,
+  type AttachmentInfo,
   type CollectionName,
   type CommandType,
   type PayloadOf,
@@ -13,11 +14,13 @@ import type {NewEntry} from '../queueEntry';
 import {useSyncClient} from '../SyncContext';
 import {useCommandCheck} from './useCommandCheck';
 
-interface Prediction {
+export interface Prediction {
   /** Names the record on the Sync screen. */
   label: string;
   /** Returns the expected effects. It throws `FailureError` if a domain rule forbids the command. */
   predict: () => PendingChange[];
+  /** The picked files that the payload refers to. */
+  files?: AttachmentInfo[];
 }
 
 /** Each function resolves to whether the write was queued. If not, the user has been told why. */
@@ -54,10 +57,15 @@ export function useSubmit(): Submitter {
   }
 
   return {
-    submitCommand: (type, payload, {label, predict}) =>
+    submitCommand: (type, payload, {label, predict, files}) =>
       appendEntry(() => ({
         label,
-        write: {kind: 'command', type, payload: checkCommand(type, payload)},
+        write: {
+          kind: 'command',
+          type,
+          payload: checkCommand(type, payload),
+          files,
+        },
         changes: predict(),
       })),
     submitOwnRecord: (collection, record, label, changedFields = record) =>

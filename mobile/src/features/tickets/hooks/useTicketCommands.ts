@@ -1,7 +1,6 @@
 import {
   assertTransitionAllowed,
   buildFieldUpdate,
-  buildNoteEntry,
   buildTicket,
   deriveStatusFields,
   deriveTicketFields,
@@ -14,7 +13,6 @@ import {
 } from '@servitakt/domain';
 import {useWorkflow} from '@app/features/workflow';
 import {useCurrentUser} from '@app/providers/AccountContext';
-import {useDependencies} from '@app/providers/DependenciesContext';
 import {predictCreate, predictUpdate, useSubmit} from '@app/sync';
 import {getTicketLabel} from '../describeTicket';
 
@@ -32,11 +30,9 @@ interface TicketCommands {
     references?: Partial<TicketReferences>,
   ) => Promise<boolean>;
   changeStatus: (ticket: Ticket, status: WorkflowStatus) => Promise<boolean>;
-  addNote: (ticket: Ticket, body: string) => Promise<boolean>;
 }
 
 export function useTicketCommands(): TicketCommands {
-  const {generateId} = useDependencies().device;
   const user = useCurrentUser();
   const {submitCommand} = useSubmit();
   const statuses = useWorkflow().rows;
@@ -105,23 +101,5 @@ export function useTicketCommands(): TicketCommands {
           },
         },
       ),
-
-    addNote(ticket, body) {
-      const id = generateId();
-      return submitCommand(
-        'addTicketNote',
-        {id, ticketId: ticket.id, body},
-        {
-          label: getTicketLabel(ticket),
-          predict: () => [
-            predictCreate(
-              'ticketEntries',
-              user.tenantId,
-              buildNoteEntry({id, ticket, author: user}, body),
-            ),
-          ],
-        },
-      );
-    },
   };
 }

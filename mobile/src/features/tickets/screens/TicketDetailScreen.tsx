@@ -8,7 +8,7 @@ import {Screen, ScrollBody} from '@app/components/screen';
 import {SegmentedControl} from '@app/components/segmented-control';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useRecord} from '@app/sync';
-import {NoteComposer} from '../components/note-composer';
+import {Composer} from '../components/composer';
 import {Thread} from '../components/thread';
 import {TicketFacts} from '../components/ticket-facts';
 import {TicketSummary} from '../components/ticket-summary';
@@ -16,7 +16,7 @@ import {formatTicketNumber} from '../describeTicket';
 
 const TABS = ['thread', 'details'] as const;
 
-/** Leaves time for the new note to be laid out. */
+/** Leaves time for the new entry to be laid out. */
 const SCROLL_DELAY_MS = 100;
 
 export function TicketDetailScreen({
@@ -63,7 +63,7 @@ export function TicketDetailScreen({
           <TicketFacts ticket={ticket} />
         )}
       </ScrollBody>
-      <NoteComposer ticket={ticket} onAdded={showLatestEntry} />
+      <Composer ticket={ticket} onSent={showLatestEntry} />
     </Screen>
   );
 }

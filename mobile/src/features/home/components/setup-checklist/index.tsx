@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
 import Check from 'lucide-react-native/icons/check';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +13,7 @@ import {
   ALL_CUSTOMERS_QUERY,
   CustomerCreateSheet,
 } from '@app/features/customers';
+import {MAILBOXES_QUERY} from '@app/features/mail';
 import {buildTicketsQuery} from '@app/features/tickets';
 import {useToggle} from '@app/hooks/useToggle';
 import {useAccount, usePermission} from '@app/providers/AccountContext';
@@ -25,6 +27,8 @@ export function SetupChecklist(): ReactElement | null {
   const canSetUp = usePermission('manageCustomers');
   const customers = useRecords(canSetUp ? ALL_CUSTOMERS_QUERY : null);
   const tickets = useRecords(canSetUp ? buildTicketsQuery({}, 1) : null);
+  const canConnectMailbox = usePermission('manageMailboxes');
+  const mailboxes = useRecords(canConnectMailbox ? MAILBOXES_QUERY : null);
   const customerCreation = useToggle();
 
   const steps = [
@@ -48,9 +52,22 @@ export function SetupChecklist(): ReactElement | null {
       isDone: tickets.rows.length > 0,
       onPress: () => navigation.navigate('TicketCreate'),
     },
+    ...(canConnectMailbox
+      ? [
+          {
+            title: t('mail.connect'),
+            hint: t('home.setup.mailboxHint'),
+            icon: Inbox,
+            isDone: mailboxes.rows.length > 0,
+            onPress: () => navigation.navigate('Mailboxes'),
+          },
+        ]
+      : []),
   ];
   const doneCount = steps.filter(({isDone}) => isDone).length;
-  const isLoaded = customers.status === 'ready' && tickets.status === 'ready';
+  const isLoaded = [customers, tickets, mailboxes].every(
+    ({status}) => status === 'ready',
+  );
   if (
     !canSetUp ||
     !isLoaded ||

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactElement} from 'react';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
@@ -10,6 +11,8 @@ interface Props {
   label: string;
   time: string;
   tone?: Tone;
+  /** Shows that tapping the header opens more. */
+  hasDetails?: boolean;
 }
 
 export function EntryHeader({
@@ -17,6 +20,7 @@ export function EntryHeader({
   label,
   time,
   tone = 'neutral',
+  hasDetails = false,
 }: Props): ReactElement {
   const styles = useStyles();
   const color = useTheme().tones[tone].text;
@@ -29,6 +33,9 @@ export function EntryHeader({
       <Text variant="caption" style={{color}}>
         {time}
       </Text>
+      {hasDetails && (
+        <ChevronDown size={15} color={color} style={styles.headerIcon} />
+      )}
     </Row>
   );
 }

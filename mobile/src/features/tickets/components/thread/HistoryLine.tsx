@@ -17,6 +17,8 @@ function describeEvent(
     case 'created':
     case 'descriptionChanged':
       return t(`tickets.events.${event.type}`);
+    case 'acknowledged':
+      return t('tickets.events.acknowledged', {email: event.recipient});
     case 'statusChanged':
       return t('tickets.events.statusChanged', {name: event.statusName});
     case 'titleChanged':

@@ -1,17 +1,18 @@
 import type {MailEntry} from '@servitakt/domain';
 import Mail from 'lucide-react-native/icons/mail';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@app/components/card';
-import {Chip} from '@app/components/chip';
 import {Notice} from '@app/components/notice';
-import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
 import {Touchable} from '@app/components/touchable';
+import {AttachmentList} from '@app/features/attachments';
 import {useToggle} from '@app/hooks/useToggle';
 import {EntryHeader} from './EntryHeader';
+import {MailDetailsSheet} from './MailDetailsSheet';
 import {useStyles} from './styles';
+
+const LINK_HIT_SLOP = 13;
 
 export function MailCard({
   entry,
@@ -23,13 +24,21 @@ export function MailCard({
   const styles = useStyles();
   const {t} = useTranslation();
   const quote = useToggle();
+  const details = useToggle();
+  const sender = entry.authorName ?? entry.from;
   return (
     <Card style={styles.card}>
-      <EntryHeader
-        icon={Mail}
-        label={`${entry.authorName ?? entry.from} · ${t('common.email')}`}
-        time={time}
-      />
+      <Touchable
+        aria-label={t('tickets.showMailDetails', {sender, time})}
+        hitSlop={LINK_HIT_SLOP}
+        onPress={details.open}>
+        <EntryHeader
+          icon={Mail}
+          label={`${sender} · ${t('common.email')}`}
+          time={time}
+          hasDetails
+        />
+      </Touchable>
       {entry.unverifiedSender && (
         <Notice
           tone="warning"
@@ -39,7 +48,7 @@ export function MailCard({
       <Text selectable>{entry.body || entry.subject}</Text>
       {entry.quotedBody !== '' && (
         <Touchable
-          hitSlop={13}
+          hitSlop={LINK_HIT_SLOP}
           onPress={quote.isOpen ? quote.close : quote.open}>
           <Text variant="label" color="accentText">
             {t(quote.isOpen ? 'tickets.hideQuote' : 'tickets.showQuote')}
@@ -51,12 +60,9 @@ export function MailCard({
           {entry.quotedBody}
         </Text>
       )}
-      {entry.attachmentNames.length > 0 && (
-        <Row isWrapping>
-          {entry.attachmentNames.map((name, index) => (
-            <Chip key={index} label={name} icon={Paperclip} />
-          ))}
-        </Row>
+      <AttachmentList attachments={entry.attachments} />
+      {details.isOpen && (
+        <MailDetailsSheet entry={entry} onClose={details.close} />
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@app/components/card';
 import {Text} from '@app/components/text';
+import {AttachmentList} from '@app/features/attachments';
 import {useIsPendingSync} from '@app/sync';
 import {EntryHeader} from './EntryHeader';
 import {useStyles} from './styles';
@@ -28,7 +29,8 @@ export function NoteCard({
           .join(' · ')}
         time={isPending ? t('sync.pending') : time}
       />
-      <Text selectable>{entry.body}</Text>
+      {entry.body !== '' && <Text selectable>{entry.body}</Text>}
+      <AttachmentList attachments={entry.attachments} />
     </Card>
   );
 }

@@ -15,9 +15,10 @@ import {buildThreadQuery} from '../../queries';
 import {HistoryLine} from './HistoryLine';
 import {MailCard} from './MailCard';
 import {NoteCard} from './NoteCard';
+import {ReplyCard} from './ReplyCard';
 import {useStyles} from './styles';
 
-/** The description, then mail, notes and history, oldest first. */
+/** The description, then mail, replies, notes and history, oldest first. */
 export function Thread({ticket}: {ticket: Ticket}): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -33,6 +34,10 @@ export function Thread({ticket}: {ticket: Ticket}): ReactElement {
     switch (entry.kind) {
       case 'mail':
         return <MailCard key={entry.id} entry={entry} time={time} />;
+      case 'reply':
+        return (
+          <ReplyCard key={entry.id} ticket={ticket} entry={entry} time={time} />
+        );
       case 'note':
         return <NoteCard key={entry.id} entry={entry} time={time} />;
       case 'history':

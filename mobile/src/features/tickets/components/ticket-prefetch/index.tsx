@@ -1,6 +1,7 @@
 import type {Ticket} from '@servitakt/domain';
 import {useEffect, useState, type ReactElement} from 'react';
 import {ALL_CUSTOMERS_QUERY, buildContactsQuery} from '@app/features/customers';
+import {CANNED_REPLIES_QUERY, MAILBOXES_QUERY} from '@app/features/mail';
 import {useActiveUsers} from '@app/features/organisation';
 import {useWorkflow} from '@app/features/workflow';
 import {useCurrentUser} from '@app/providers/AccountContext';
@@ -30,6 +31,8 @@ export function TicketPrefetch(): ReactElement {
   useActiveUsers();
   useRecords(OPEN_TICKETS_QUERY);
   useRecords(ALL_CUSTOMERS_QUERY);
+  useRecords(MAILBOXES_QUERY);
+  useRecords(CANNED_REPLIES_QUERY);
   const {rows} = useRecords(buildAssignedTicketsQuery(useCurrentUser().id));
 
   const [hasDelayPassed, setHasDelayPassed] = useState(false);

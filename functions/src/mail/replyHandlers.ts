@@ -1,0 +1,90 @@
+import {
+  assertRule,
+  buildQuery,
+  buildReplyEntry,
+  FailureError,
+  mailQueries,
+  type Mailbox,
+  type MailEntry,
+  type ReplyEntry,
+  type TicketEntry,
+} from '@servitakt/domain';
+import {attachUploads} from '../attachments/attachments';
+import type {CommandHandler} from '../commands/CommandContext';
+import {queueTicketMails} from '../outbox/outbox';
+import type {RecordTransaction} from '../records/RecordTransaction';
+import {
+  buildMessageId,
+  buildReplySubject,
+  isDerivedMessageId,
+} from './replyHeaders';
+import {ThreadIndex} from './ThreadIndex';
+
+const MAX_REFERENCE_COUNT = 10;
+
+/** Returns the mailbox `preferredId`, or the tenant's first if that one is gone. */
+async function chooseMailbox(
+  records: RecordTransaction,
+  preferredId: string | null | undefined,
+): Promise<Mailbox> {
+  const mailboxes = await records.listAll(buildQuery(mailQueries.mailboxes));
+  const mailbox = mailboxes.find(({id}) => id === preferredId) ?? mailboxes[0];
+  assertRule('mailboxMissing', mailbox !== undefined);
+  return mailbox;
+}
+
+function hasMessageId(entry: TicketEntry): entry is MailEntry | ReplyEntry {
+  return entry.kind === 'mail' || entry.kind === 'reply';
+}
+
+/** The one place where a person answers a ticket. No automatic mail creates an entry of kind `reply`. */
+export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
+  context,
+  payload,
+) => {
+  const {records, caller} = context;
+  const {id, ticketId, to, cc, attachments = []} = payload;
+  const [ticket, signatureRecord, publicEntries] = await Promise.all([
+    context.getVisible('tickets', ticketId),
+    records.find('mailSignatures', caller.id),
+    records.listPage(
+      buildQuery(mailQueries.publicEntries, {
+        equals: {ticketId, isPublic: true},
+        pageSize: MAX_REFERENCE_COUNT,
+      }),
+    ),
+  ]);
+  const earlierMails = publicEntries.filter(hasMessageId).reverse();
+  const mailbox = await chooseMailbox(records, earlierMails.at(-1)?.mailboxId);
+  const messageId = buildMessageId(id, mailbox);
+  const entry = records.create('ticketEntries', {
+    ...buildReplyEntry({id, ticket, author: caller}, payload),
+    mailboxId: mailbox.id,
+    messageId,
+    subject: buildReplySubject(ticket),
+    signature: signatureRecord?.signature ?? '',
+    references: earlierMails
+      .map(mail => mail.messageId)
+      .filter(reference => !isDerivedMessageId(reference)),
+  });
+  await attachUploads(records, attachments, caller.id, entry);
+  new ThreadIndex(records).addMail(messageId, ticketId, [to, ...cc]);
+  queueTicketMails(records, 'reply', [id]);
+};
+
+export const retryTicketReply: CommandHandler<'retryTicketReply'> = async (
+  context,
+  {id},
+) => {
+  const {records} = context;
+  const entry = await context.getVisible('ticketEntries', id);
+  if (entry.kind !== 'reply') throw new FailureError({kind: 'notFound'});
+  if (entry.deliveryStatus !== 'failed') return;
+  const mailbox = await chooseMailbox(records, entry.mailboxId);
+  records.update('ticketEntries', entry, {
+    mailboxId: mailbox.id,
+    deliveryStatus: 'sending',
+    deliveryError: null,
+  });
+  queueTicketMails(records, 'reply', [id]);
+};

@@ -39,6 +39,23 @@ test('the form warns about a duplicate, refuses a free-mail domain and saves a s
   await expect(app.getText('Report at gate 2')).toBeVisible();
 });
 
+test('the form refuses a customer number that is in use', async ({
+  app,
+  tenant,
+}) => {
+  await createCustomer(tenant);
+  await app.signInAs(tenant.admin);
+  await app.openTab('Customers');
+  await app.tapButton('New customer');
+  await app.getField('Number').fill('10001');
+  await app.getField('Company name').fill('Kanzlei Berger');
+  await app.getText(/May already exist/).waitFor();
+
+  await app.tapButton('Save');
+
+  await expect(app.getText('Already belongs to Kanzlei Berger.')).toBeVisible();
+});
+
 test('an archived customer is offered in the picker only after it is restored', async ({
   app,
   tenant,

@@ -8,6 +8,7 @@ test('customers, contacts and search', async ({app}) => {
   await app.tapButton(t('search.title'));
   await captureScreen(app, 'search-empty');
   await app.getField(t('search.placeholder')).fill('berger');
+  await app.getText('Petra Hansen').waitFor();
   await captureScreen(app, 'search');
   await app.getField(t('search.placeholder')).fill('xylophon');
   await captureScreen(app, 'search-no-match');
@@ -15,6 +16,7 @@ test('customers, contacts and search', async ({app}) => {
   await app.openTab(t('navigation.customers'));
   await captureScreen(app, 'customers');
   await app.tapRow('Kanzlei Berger');
+  await app.getText(/^#12 · /).waitFor();
   await captureScreen(app, 'customer-history');
   await app.tapButton(t('common.call'));
   await captureScreen(app, 'customer-call');
@@ -36,6 +38,7 @@ test('customers, contacts and search', async ({app}) => {
   await captureScreen(app, 'customer-form');
   await app.getField(t('customers.mailDomain')).fill('t-online.de');
   await app.tapButton(t('common.save'));
+  await app.getButton(t('customers.addMailDomain')).scrollIntoViewIfNeeded();
   await captureScreen(app, 'customer-form-invalid');
 });
 

@@ -5,7 +5,7 @@ import {
   mailDomainSchema,
   type CustomerFields,
 } from '@servitakt/domain';
-import type {Control} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 
 /** The customer's fields as they are typed: the number is text, and each domain is a row that may be blank. */
@@ -26,11 +26,12 @@ export const customerFormSchema = customerFieldsSchema.extend({
 });
 
 type CustomerFormValues = z.input<typeof customerFormSchema>;
-export type CustomerFormControl = Control<
+export type CustomerFormState = UseFormReturn<
   CustomerFormValues,
   unknown,
   CustomerFields
 >;
+export type CustomerFormControl = CustomerFormState['control'];
 
 export function buildCustomerFormValues(
   fields: CustomerFields,

@@ -21,6 +21,14 @@ export function buildCustomersQuery(
 
 export const ALL_CUSTOMERS_QUERY = buildCustomersQuery(ACTIVE_CUSTOMER_FILTER);
 
+export function buildMailDomainQuery(
+  mailDomain: string,
+): RecordQuery<'customers'> {
+  return buildQuery(customerQueries.customersByMailDomain, {
+    contains: mailDomain,
+  });
+}
+
 export function buildContactsQuery(
   customerId: string,
   isArchived = false,

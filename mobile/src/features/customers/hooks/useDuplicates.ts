@@ -13,7 +13,11 @@ import {
 import {useDebouncedValue} from '@app/hooks/useDebouncedValue';
 import {useStableValue} from '@app/hooks/useStableValue';
 import {useRecords} from '@app/sync';
-import {buildContactsQuery, buildCustomersQuery} from '../queries';
+import {
+  buildContactsQuery,
+  buildCustomersQuery,
+  buildMailDomainQuery,
+} from '../queries';
 
 function listOtherRecords<Row extends {id: string}>(
   rows: Row[],
@@ -39,13 +43,7 @@ export function useCustomerDuplicates(
     ...useCustomersWithToken(firstNameToken),
     ...useCustomersWithToken(secondNameToken),
     ...useCustomersWithToken(parseSearchText(identity.vatId ?? '')[0]),
-    ...useRecords(
-      mailDomain
-        ? buildQuery(customerQueries.customersByMailDomain, {
-            contains: mailDomain,
-          })
-        : null,
-    ).rows,
+    ...useRecords(mailDomain ? buildMailDomainQuery(mailDomain) : null).rows,
   ];
   return listOtherRecords(candidates, ownId).filter(customer =>
     isLikelySameCustomer(identity, customer),

@@ -10,6 +10,7 @@ import {
 } from '../../customerFormSchema';
 import {useBlankCustomerFields} from '../../hooks/useBlankCustomerFields';
 import {useCustomerCommands} from '../../hooks/useCustomerCommands';
+import {useUniquenessCheck} from '../../hooks/useUniquenessCheck';
 import {CustomerDuplicateWarning} from '../duplicate-warning';
 
 interface Props {
@@ -31,6 +32,7 @@ export function CustomerCreateSheet({
     buildCustomerFormValues({...useBlankCustomerFields(), name: initialName}),
   );
   const {control} = form;
+  const checkUniqueness = useUniquenessCheck(form, customerId);
 
   return (
     <FormSheet
@@ -38,6 +40,7 @@ export function CustomerCreateSheet({
       form={form}
       onClose={onClose}
       onSave={async fields => {
+        if (!checkUniqueness(fields)) return false;
         const isQueued = await createCustomer(customerId, fields);
         if (isQueued) onCreated?.(customerId);
         return isQueued;

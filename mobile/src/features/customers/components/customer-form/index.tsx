@@ -13,6 +13,7 @@ import {
   buildCustomerFormValues,
   customerFormSchema,
 } from '../../customerFormSchema';
+import {useUniquenessCheck} from '../../hooks/useUniquenessCheck';
 import {CustomerDuplicateWarning} from '../duplicate-warning';
 import {DepartmentField} from './DepartmentField';
 import {AdditionalPhoneFields, MailDomainFields} from './ListFields';
@@ -40,6 +41,7 @@ export function CustomerForm({
     buildCustomerFormValues(initialFields),
   );
   const {control} = form;
+  const checkUniqueness = useUniquenessCheck(form, customerId);
   const {value: type, onChange: setType} = useController({
     control,
     name: 'type',
@@ -51,7 +53,7 @@ export function CustomerForm({
         isNew ? `customers.newTitles.${type}` : `customers.editTitles.${type}`,
       )}
       form={form}
-      onSave={onSave}
+      onSave={async fields => checkUniqueness(fields) && onSave(fields)}
       onSaved={onSaved}>
       <SegmentedControl
         options={customerFieldsSchema.shape.type.options.map(value => ({

@@ -25,7 +25,7 @@ const CATEGORIES: CategoryFields[] = [
   },
   {
     name: 'Arbeitsplatz',
-    skills: [],
+    skills: ['Arbeitsplatz'],
     keywords: ['Drucker', 'Scanner', 'Notebook', 'Monitor'],
   },
 ];

@@ -14,6 +14,7 @@ export const attachmentCollections = {
   attachmentChunks: {
     schema: attachmentChunkSchema,
     readableBy: 'workTickets',
+    isAuditDetail: true,
     isSecret: true,
     unindexedFields: ['data'],
   },

@@ -17,6 +17,8 @@ export interface CollectionDefinition {
   isSecret?: boolean;
   /** Holds no business data, so its changes get no audit entry. */
   isUnaudited?: boolean;
+  /** Its audit entries are always marked as derived. */
+  isAuditDetail?: boolean;
   /** Firestore deletes a document some time after the instant in this field. */
   ttlField?: string;
   /** Large or free-form fields that Firestore must not index. */

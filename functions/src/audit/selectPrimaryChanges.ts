@@ -19,7 +19,10 @@ export function selectPrimaryChanges(
   changes: readonly RecordChange[],
   actor: Actor | null,
 ): RecordChange[] {
-  const directChanges = changes.filter(({isDerived}) => !isDerived);
+  const directChanges = changes.filter(
+    ({collection, isDerived}) =>
+      !isDerived && !collectionDefinitions[collection].isAuditDetail,
+  );
   const readableChanges = directChanges.filter(isReadableByClients);
   if (actor) return [...readableChanges, ...directChanges].slice(0, 1);
   const subjectIds = readableChanges.map(getSubjectId);

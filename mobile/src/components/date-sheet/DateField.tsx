@@ -37,7 +37,8 @@ export function DateField<Values extends FieldValues, Output>({
   const {colors} = useTheme();
   const {formatDate} = useFormat();
   const {field, fieldState} = useController({control, name});
-  const day: CalendarDay | null = field.value || null;
+  const value = field.value as CalendarDay | null;
+  const day = value === '' ? null : value;
   return (
     <PickerField
       label={label}

@@ -18,6 +18,7 @@ import {PlanPromptScreen} from '../plan-prompt';
 import {Screen} from '../screen';
 import {DiscardSheet} from '../sheet/DiscardSheet';
 import {styles} from './styles';
+import {LeaveFormContext} from './useLeaveForm';
 
 /** Keeps the focused field above the save button, which sits on the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
@@ -34,8 +35,6 @@ interface Props<Input extends FieldValues, Output> {
   onSaved?: () => void;
   /** Stays visible above the save button. */
   notice?: ReactNode;
-  /** Renders actions below the fields. `leaveScreen` closes the form without asking, as after a deletion. */
-  renderFooter?: (leaveScreen: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -48,7 +47,6 @@ export function FormScreen<Input extends FieldValues, Output>({
   onSave,
   onSaved,
   notice,
-  renderFooter,
   children,
 }: Props<Input, Output>): ReactElement {
   const {t} = useTranslation();
@@ -83,8 +81,7 @@ export function FormScreen<Input extends FieldValues, Output>({
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        {children}
-        {renderFooter?.(leaveScreen)}
+        <LeaveFormContext value={leaveScreen}>{children}</LeaveFormContext>
       </KeyboardAwareScrollView>
       <BottomBar>
         {notice}

@@ -23,6 +23,11 @@ export function getRecordRoute(entity: string, id: string): Route | null {
       return ['StatusEdit', {statusId: id}];
     case 'ticketCategories':
       return ['CategoryEdit', {categoryId: id}];
+    case 'mailboxes':
+    case 'mailboxStates':
+      return ['MailboxEdit', {mailboxId: id}];
+    case 'cannedReplies':
+      return ['CannedReplies', undefined];
     case 'tenants':
       return ['Company', undefined];
     default:

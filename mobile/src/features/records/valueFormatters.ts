@@ -1,7 +1,9 @@
 import {
   formatAddress,
+  type AttachmentInfo,
   type CustomHoliday,
   type LabelledPhone,
+  type Mailbox,
   type Site,
   type WorkingHours,
 } from '@servitakt/domain';
@@ -35,10 +37,23 @@ function formatCustomHolidays(
     .join('\n');
 }
 
+function formatConnection(connection: Mailbox['connection']): string {
+  if (connection.provider === 'graph') return 'Microsoft 365';
+  const {imap, smtp, username} = connection;
+  return [
+    username,
+    `IMAP ${imap.host}:${imap.port}`,
+    `SMTP ${smtp.host}:${smtp.port}`,
+  ].join('\n');
+}
+
 /** For fields that hold objects, or a value that needs converting. */
 const FORMATTER_BY_FIELD: Record<string, ValueFormatter> = {
   additionalPhones: (phones: LabelledPhone[]) =>
     phones.map(formatLabelledPhone).join('\n'),
+  attachments: (files: AttachmentInfo[]) =>
+    files.map(({name}) => name).join('\n'),
+  connection: formatConnection,
   customHolidays: formatCustomHolidays,
   order: (index: number) => String(index + 1),
   sites: (sites: Site[]) => sites.map(formatSite).join('\n'),

@@ -35,11 +35,9 @@ export function AuditLogScreen({route}: ScreenProps<'AuditLog'>): ReactElement {
 
   return (
     <Screen title={t('audit.title')}>
+      <FilterBar filter={filter} entries={entries} onChange={setFilter} />
       <PagedList
         list={{...entries, rows}}
-        header={
-          <FilterBar filter={filter} entries={entries} onChange={setFilter} />
-        }
         renderRow={({headingDay, ...entry}) => (
           <>
             {headingDay && (

@@ -53,7 +53,7 @@ export function StatusEditScreen({
           buildFieldUpdate({...baseFields, id: statusId}, fields),
         )
       }
-      renderFooter={leaveScreen => (
+      footer={
         <>
           <Button
             label={t('workflow.deleteStatus')}
@@ -64,12 +64,12 @@ export function StatusEditScreen({
           {deleteSheet.isOpen && (
             <DeleteStatusSheet
               status={status}
-              onDeleted={leaveScreen}
+
               onClose={deleteSheet.close}
             />
           )}
         </>
-      )}
+      }
     />
   );
 }

@@ -7,7 +7,10 @@ import {
 } from '@servitakt/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FilterChip} from '@app/components/filter-chips';
 import {LoadMoreButton} from '@app/components/load-state/LoadMoreButton';
+import {Row} from '@app/components/row';
+import {Sheet} from '@app/components/sheet';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
 import {useRecords, type RecordList} from '@app/sync';
 import type {AuditFilter} from '../../auditFilter';
@@ -18,9 +21,9 @@ import {ActorAvatar} from '../entry-row';
 const ALL_USERS_QUERY = buildQuery(organisationQueries.users);
 
 const FILTERABLE_COLLECTIONS = collectionNames.filter(name => {
-  const {isUnaudited, isOwnerWritable, readableBy} =
+  const {isUnaudited, isAuditDetail, isOwnerWritable, readableBy} =
     collectionDefinitions[name];
-  const isBusinessData = !isUnaudited && !isOwnerWritable;
+  const isBusinessData = !isUnaudited && !isAuditDetail && !isOwnerWritable;
   return isBusinessData && readableBy !== 'server' && name !== 'auditEntries';
 });
 
@@ -65,13 +68,23 @@ export function KindSheet({filter, onChange, onClose}: Props): ReactElement {
     label: getKindLabel(t, value),
   })).sort((left, right) => left.label.localeCompare(right.label));
   return (
-    <OptionSheet<AuditFilter['entity']>
-      title={t('audit.kind')}
-      options={[{value: undefined, label: t('common.all')}, ...options]}
-      selectedValue={filter.entity}
-      onSelect={entity => onChange({entity, entityId: undefined})}
-      onClose={onClose}
-    />
+    <Sheet title={t('audit.kind')} onClose={onClose}>
+      <Row isWrapping>
+        {[{value: undefined, label: t('common.all')}, ...options].map(
+          ({value, label}) => (
+            <FilterChip
+              key={label}
+              label={label}
+              isSelected={value === filter.entity}
+              onPress={() => {
+                onClose();
+                onChange({entity: value, entityId: undefined});
+              }}
+            />
+          ),
+        )}
+      </Row>
+    </Sheet>
   );
 }
 

@@ -26,14 +26,10 @@ interface Props {
   /** Null for a new category. */
   category: CategoryFields | null;
   onSave: (fields: CategoryFields) => Promise<boolean>;
-  renderFooter?: (leaveScreen: () => void) => ReactNode;
+  footer?: ReactNode;
 }
 
-export function CategoryForm({
-  category,
-  onSave,
-  renderFooter,
-}: Props): ReactElement {
+export function CategoryForm({category, onSave, footer}: Props): ReactElement {
   const {t} = useTranslation();
   const form = useSchemaForm(formSchema, {
     name: category?.name ?? '',
@@ -44,8 +40,7 @@ export function CategoryForm({
     <FormScreen
       title={t(category ? 'workflow.editCategory' : 'workflow.newCategory')}
       form={form}
-      onSave={onSave}
-      renderFooter={renderFooter}>
+      onSave={onSave}>
       <TextField
         control={form.control}
         name="name"
@@ -67,6 +62,7 @@ export function CategoryForm({
         label={t('records.fields.requiredSkills')}
         hint={t('workflow.skillsHint')}
       />
+      {footer}
     </FormScreen>
   );
 }

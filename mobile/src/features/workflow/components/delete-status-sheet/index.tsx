@@ -11,6 +11,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@app/components/button';
+import {useLeaveForm} from '@app/components/form-screen/useLeaveForm';
 import {IconTile} from '@app/components/icon-tile';
 import {ListRow} from '@app/components/list-row';
 import {Notice} from '@app/components/notice';
@@ -24,18 +25,14 @@ import {getStatusAppearance} from '../../statusAppearance';
 
 interface Props {
   status: WorkflowStatus;
-  onDeleted: () => void;
   onClose: () => void;
 }
 
-export function DeleteStatusSheet({
-  status,
-  onDeleted,
-  onClose,
-}: Props): ReactElement {
+export function DeleteStatusSheet({status, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const runCommand = useOnlineCommand();
+  const leaveForm = useLeaveForm();
   const statuses = useWorkflow().rows;
   const tickets = useTotals(
     buildQuery(ticketQueries.tickets, {equals: {statusId: status.id}}),
@@ -53,7 +50,7 @@ export function DeleteStatusSheet({
     if (!targetStatusId) return;
     setIsDeleting(true);
     const payload = {id: status.id, targetStatusId};
-    if (await runCommand('deleteWorkflowStatus', payload)) onDeleted();
+    if (await runCommand('deleteWorkflowStatus', payload)) leaveForm();
     setIsDeleting(false);
   }
 

@@ -25,7 +25,7 @@ interface Props {
   /** Returns why the server would refuse `fields`, or null. */
   findFailure: (fields: StatusFields) => Failure | null;
   onSave: (fields: StatusFields) => Promise<boolean>;
-  renderFooter?: (leaveScreen: () => void) => ReactNode;
+  footer?: ReactNode;
 }
 
 export function StatusForm({
@@ -34,7 +34,7 @@ export function StatusForm({
   otherStatuses,
   findFailure,
   onSave,
-  renderFooter,
+  footer,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const form = useSchemaForm(statusFieldsSchema, initialValues);
@@ -51,7 +51,7 @@ export function StatusForm({
       title={t(isNew ? 'workflow.newStatus' : 'workflow.editStatus')}
       form={form}
       onSave={onSave}
-      renderFooter={renderFooter}
+
       notice={
         failure && (
           <Notice tone="danger" message={describeFailure(t, failure)} />
@@ -102,6 +102,7 @@ export function StatusForm({
         selectedIds={fields.allowedNext}
         onChange={allowedNext => changeFields({allowedNext})}
       />
+      {footer}
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {LinearGradient} from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import {use, type ReactElement} from 'react';
@@ -21,7 +21,7 @@ export function Fab({
   const {colors} = useTheme();
   const {isReadOnly} = useEntitlement();
   const {bottom} = useSafeAreaInsets();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined;
   return (
     <Touchable
       aria-label={label}

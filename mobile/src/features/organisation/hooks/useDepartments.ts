@@ -9,7 +9,7 @@ import {useRecords, type RecordList} from '@app/sync';
 
 const DEPARTMENTS_QUERY = buildQuery(organisationQueries.departments);
 
-export type DepartmentNode = Department & {depth: number};
+type DepartmentNode = Department & {depth: number};
 
 interface DepartmentList extends RecordList<DepartmentNode> {
   /** Returns null for `NO_DEPARTMENT`, null and an unknown id. */

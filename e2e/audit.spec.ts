@@ -42,3 +42,20 @@ test('an admin sees a change with before and after, and opens its record', async
   await app.tapRow(ticket.title);
   await expect(app.getButton('Status: In progress')).toBeVisible();
 });
+
+test('an admin filters by record and by date', async ({app, tenant}) => {
+  const ticket = await createTicket(tenant);
+  await app.signInAs(tenant.admin);
+  await app.open('/audit');
+  await expect(app.getText('Company registered')).toBeVisible();
+
+  await app.tapButton('Record');
+  await app.tapRow(ticket.title);
+  await expect(app.getText('Company registered')).toBeHidden();
+  await expect(app.getText('Ticket created')).toBeVisible();
+
+  await app.tapButton('From');
+  await app.tapButton('Next');
+  await app.tapButton('15');
+  await expect(app.getText('No matches')).toBeVisible();
+});

@@ -4,7 +4,7 @@ export const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const FEATURE_LAYERS = [
   ['auth', 'plans', 'records', 'attachments'],
   ['mail', 'organisation', 'notifications'],
-  ['customers', 'sync', 'audit', 'company', 'workflow'],
+  ['customers', 'sync', 'audit', 'company', 'workflow', 'sla', 'dispatch'],
   ['tickets'],
   ['calendar', 'time', 'customer-detail', 'search', 'settings'],
   ['home', 'more'],

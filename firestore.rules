@@ -163,7 +163,8 @@ service cloud.firestore {
       match /notificationSettings/{userId} {
         function isChoiceMap(choices) {
           return choices.keys().hasOnly([
-              'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded', 'trialEnding', 'trialEnded'
+              'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded',
+              'slaBreached', 'dispatchFailed', 'trialEnding', 'trialEnded'
             ])
             && choices.values().hasOnly([true, false]);
         }

@@ -11,6 +11,7 @@ import {
 import {seedInvitation, seedOrganisation} from './organisation';
 import {markOlderNotificationsRead} from './notifications';
 import {completeMailSetup, seedReplyTexts} from './mail';
+import {seedSlaPolicy} from './serviceLevels';
 import {seedTickets} from './tickets';
 
 export interface DemoCompany {
@@ -34,6 +35,7 @@ export async function seedDemoCompany(
 
   const {tenant, staff} = await seedOrganisation(clock, logins);
   await seedCompany(tenant);
+  await seedSlaPolicy(tenant);
   const customers = await seedCustomers(tenant);
   const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
   await seedReplyTexts(tenant, staff);

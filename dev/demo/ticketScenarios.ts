@@ -20,6 +20,8 @@ export interface TicketScenario {
   attachmentName?: string;
   priority: Priority;
   assignee?: StaffKey;
+  /** From this ticket on, mail tickets are dispatched. */
+  startsDispatch?: boolean;
   steps?: TicketStep[];
 }
 
@@ -285,6 +287,7 @@ export const TICKET_SCENARIOS: TicketScenario[] = [
   },
   {
     createdAt: {minutesAgo: 25},
+    startsDispatch: true,
     source: 'mail',
     requester: 'Nina Schröder',
     title: 'Outlook startet nicht',

@@ -108,9 +108,16 @@ async function runStep(
 
 export async function seedTickets(context: TicketSeedContext): Promise<void> {
   const {tenant, clock, staff} = context;
+  await tenant.runCommand('setIncomingDispatch', {
+    dispatchesIncomingTickets: false,
+  });
   for (const scenario of TICKET_SCENARIOS) {
     const {createdAt, priority, assignee, steps = []} = scenario;
     clock.setTime(createdAt);
+    if (scenario.startsDispatch)
+      await tenant.runCommand('setIncomingDispatch', {
+        dispatchesIncomingTickets: true,
+      });
     let ticket = await openTicket(context, scenario);
     if (assignee) {
       clock.advanceMinutes(TRIAGE_DELAY_MINUTES);
@@ -118,6 +125,11 @@ export async function seedTickets(context: TicketSeedContext): Promise<void> {
         'updateTicket',
         buildFieldUpdate(ticket, {priority, assigneeId: staff[assignee].id}),
         staff.dispatcher,
+      );
+      await tenant.runCommand(
+        'recordTicketResponse',
+        {id: ticket.id},
+        staff[assignee],
       );
     }
     for (const step of steps) {

@@ -11,6 +11,7 @@ const INTERVAL_MS_BY_JOB: Record<JobName, number> = {
   expireTrials: 60_000,
   deliverDueTicketMails: 30_000,
   deleteExpiredUploads: 3_600_000,
+  notifySlaBreaches: 15_000,
   pollMailboxes: 2000,
 };
 

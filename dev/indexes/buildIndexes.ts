@@ -20,7 +20,7 @@ interface IndexFile {
     collectionGroup: string;
     fieldPath: string;
     ttl?: true;
-    indexes: [];
+    indexes: {order: 'ASCENDING'; queryScope: 'COLLECTION_GROUP'}[];
   }[];
 }
 
@@ -96,8 +96,11 @@ function listIndexFields({
 function listFieldOverrides(
   collectionGroup: CollectionName,
 ): IndexFile['fieldOverrides'] {
-  const {unindexedFields = [], ttlField} =
-    collectionDefinitions[collectionGroup];
+  const {
+    unindexedFields = [],
+    ttlField,
+    crossTenantField,
+  } = collectionDefinitions[collectionGroup];
   const overrides: IndexFile['fieldOverrides'] = unindexedFields.map(
     fieldPath => ({collectionGroup, fieldPath, indexes: []}),
   );
@@ -107,6 +110,12 @@ function listFieldOverrides(
       fieldPath: ttlField,
       ttl: true,
       indexes: [],
+    });
+  if (crossTenantField)
+    overrides.push({
+      collectionGroup,
+      fieldPath: crossTenantField,
+      indexes: [{order: 'ASCENDING', queryScope: 'COLLECTION_GROUP'}],
     });
   return overrides;
 }

@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 const TIME_ZONE = 'Europe/Berlin';
 const DAY_FORMAT = 'YYYY-MM-DD';
@@ -29,4 +30,18 @@ export function getDayRange(day: CalendarDay): {from: number; until: number} {
 export function getWeekDays(day: CalendarDay): CalendarDay[] {
   const monday = moment.utc(day).startOf('isoWeek').format(DAY_FORMAT);
   return Array.from({length: 7}, (_, index) => addDays(monday, index));
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(day: CalendarDay): number {
+  return moment.utc(day).isoWeekday() - 1;
+}
+
+/** Returns the instant at which the wall clock shows `minuteOfDay` on `day`. 1440 is the next midnight. */
+export function getInstantOfDay(day: CalendarDay, minuteOfDay: number): number {
+  return moment
+    .utc(day)
+    .add(minuteOfDay, 'minutes')
+    .tz(TIME_ZONE, true)
+    .valueOf();
 }

@@ -59,7 +59,7 @@ export const holidaySettingsSchema = z.object({
   excludedHolidays: z.array(publicHolidaySchema),
 });
 
-type HolidayCalendar = z.infer<typeof holidaySettingsSchema> & {
+export type HolidayCalendar = z.infer<typeof holidaySettingsSchema> & {
   state: GermanState | null;
 };
 

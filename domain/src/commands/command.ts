@@ -3,10 +3,12 @@ import {attachmentCommands} from '../attachments/commands';
 import {categoryCommands} from '../categories/commands';
 import {companyCommands} from '../company/commands';
 import {customerCommands} from '../customers/commands';
+import {dispatchCommands} from '../dispatch/commands';
 import {mailCommands} from '../mail/commands';
 import {planCommands} from '../plans/commands';
 import {organisationCommands} from '../organisation/commands';
 import {idSchema, instantSchema} from '../records/fields';
+import {slaCommands} from '../sla/commands';
 import {ticketCommands} from '../tickets/commands';
 import {workflowCommands} from '../workflow/commands';
 import type {CommandDefinition} from './commandDefinition';
@@ -20,9 +22,11 @@ const commands = {
   ...categoryCommands,
   ...companyCommands,
   ...customerCommands,
+  ...dispatchCommands,
   ...mailCommands,
   ...planCommands,
   ...organisationCommands,
+  ...slaCommands,
   ...ticketCommands,
   ...workflowCommands,
 };

@@ -5,6 +5,7 @@ import {
   instantSchema,
   recordSchema,
 } from '../records/fields';
+import {slaClockNameSchema} from '../sla/ticketSla';
 
 export const NOTIFICATION_RETENTION_DAYS = 60;
 
@@ -32,6 +33,12 @@ const notificationContentSchema = z.discriminatedUnion('kind', [
     ...ticketLabelShape,
     authorName: z.string(),
   }),
+  z.object({
+    kind: z.literal('slaBreached'),
+    ...ticketLabelShape,
+    clock: slaClockNameSchema,
+  }),
+  z.object({kind: z.literal('dispatchFailed'), ...ticketLabelShape}),
   z.object({kind: z.literal('trialEnding'), trialEndsAt: instantSchema}),
   z.object({kind: z.literal('trialEnded')}),
 ]);
@@ -60,6 +67,8 @@ export function getNotificationPath({
     case 'customerReplied':
     case 'mailBounced':
     case 'noteAdded':
+    case 'slaBreached':
+    case 'dispatchFailed':
       return `tickets/${ticketId}`;
     case 'trialEnding':
     case 'trialEnded':

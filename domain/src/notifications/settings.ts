@@ -18,6 +18,8 @@ const kindDefinitions: Record<NotificationKind, KindDefinition> = {
   customerReplied: {permission: 'workTickets', isMailedByDefault: false},
   mailBounced: {permission: 'workTickets', isMailedByDefault: false},
   noteAdded: {permission: 'workTickets', isMailedByDefault: false},
+  slaBreached: {permission: 'workTickets', isMailedByDefault: true},
+  dispatchFailed: {permission: 'assignTickets', isMailedByDefault: true},
   trialEnding: {permission: 'choosePlan', isMailedByDefault: true},
   trialEnded: {permission: 'choosePlan', isMailedByDefault: true},
 };

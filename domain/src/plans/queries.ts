@@ -1,4 +1,8 @@
-import {hasPermission, roleSchema} from '../access/permissions';
+import {
+  hasPermission,
+  roleSchema,
+  type Permission,
+} from '../access/permissions';
 import {
   buildQuery,
   defineQuery,
@@ -21,17 +25,24 @@ export const planQueries = {
   }),
 };
 
-/** Matches the active users who may choose a plan. */
-export function buildPlanAdminsQuery(): RecordQuery<'users'> {
+/** Matches the active users who have `permission`. */
+export function buildPermittedUsersQuery(
+  permission: Permission,
+  pageSize?: number,
+): RecordQuery<'users'> {
   const query = buildQuery(planQueries.usersByRole, {
     equals: {active: true},
-    pageSize: MAX_PLAN_ADMIN_COUNT,
+    pageSize,
   });
   const roles = roleSchema.options.filter(role =>
-    hasPermission(role, 'choosePlan'),
+    hasPermission(role, permission),
   );
   return {
     ...query,
     filters: [...query.filters, {field: 'role', operator: 'in', value: roles}],
   };
+}
+
+export function buildPlanAdminsQuery(): RecordQuery<'users'> {
+  return buildPermittedUsersQuery('choosePlan', MAX_PLAN_ADMIN_COUNT);
 }

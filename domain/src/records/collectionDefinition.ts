@@ -21,6 +21,8 @@ export interface CollectionDefinition {
   isAuditDetail?: boolean;
   /** Firestore deletes a document some time after the instant in this field. */
   ttlField?: string;
+  /** A job queries this field across all tenants, in ascending order. */
+  crossTenantField?: string;
   /** Large or free-form fields that Firestore must not index. */
   unindexedFields?: readonly string[];
 }

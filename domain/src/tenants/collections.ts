@@ -4,7 +4,7 @@ import {recordSchema} from '../records/fields';
 import {tenantSchema} from './tenant';
 
 /** Number sequences of a tenant. Each has one document in `counters`. */
-export type CounterName = 'tickets' | 'customers';
+export type CounterName = 'tickets' | 'customers' | 'dispatches';
 
 const counterSchema = recordSchema
   .pick({id: true, tenantId: true})

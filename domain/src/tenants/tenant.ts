@@ -9,6 +9,7 @@ import {
   nameSchema,
   recordSchema,
 } from '../records/fields';
+import {slaPolicySchema} from '../sla/slaPolicy';
 
 export const germanStateSchema = z.enum([
   'BW',
@@ -46,5 +47,9 @@ export const tenantSchema = recordSchema.extend({
   /** The plan that an admin has asked for, until the operator applies one. */
   requestedPlan: paidPlanSchema.nullable(),
   billingMode: z.enum(['wholesale', 'direct']),
+  /** The default for new tickets. Null means no SLA. */
+  slaPolicy: slaPolicySchema.nullable(),
+  /** Whether mail and portal tickets are dispatched, if the plan includes it. */
+  dispatchesIncomingTickets: z.boolean(),
 });
 export type Tenant = z.infer<typeof tenantSchema>;

@@ -7,6 +7,12 @@ import type {Contact} from '../customers/contact';
 import {getCustomerScope, type Customer} from '../customers/customer';
 import type {Draft} from '../records/fields';
 import {buildSearchTokens} from '../search/searchTokens';
+import {
+  applyStatusToSla,
+  startSla,
+  type SlaContext,
+} from '../sla/slaTransitions';
+import type {SlaFields} from '../sla/ticketSla';
 import type {WorkflowStatus} from '../workflow/workflowStatus';
 import {prioritySchema, type Ticket, type TicketFields} from './ticket';
 
@@ -49,12 +55,7 @@ export function getTicketReferences(ticket: Draft<Ticket>): TicketReferences {
 
 type EditedTicket = Omit<
   Draft<Ticket>,
-  | 'id'
-  | 'number'
-  | 'source'
-  | 'requesterEmail'
-  | 'slaDueAt'
-  | keyof StatusFields
+  'id' | 'number' | 'source' | 'requesterEmail' | keyof StatusFields
 >;
 
 /** Returns the editable fields together with everything that is derived from them. */
@@ -98,16 +99,19 @@ export function deriveTicketFields(
   };
 }
 
-type StatusFields = Pick<Ticket, 'statusId' | 'isClosed' | 'closedAt'>;
+type StatusFields = Pick<Ticket, 'statusId' | 'isClosed' | 'closedAt'> &
+  SlaFields;
 
 export function deriveStatusFields(
+  ticket: Draft<Ticket>,
   status: WorkflowStatus,
-  now: number,
+  context: SlaContext,
 ): StatusFields {
   return {
     statusId: status.id,
     isClosed: status.isClosed,
-    closedAt: status.isClosed ? now : null,
+    closedAt: status.isClosed ? (ticket.closedAt ?? context.now) : null,
+    ...applyStatusToSla(ticket, status, context),
   };
 }
 
@@ -116,6 +120,7 @@ export function buildTicket(
     Pick<Ticket, 'id' | 'number' | 'source' | 'requesterEmail'>,
   references: TicketReferences,
   initialStatus: WorkflowStatus,
+  context: SlaContext,
 ): Draft<Ticket> {
   const {id, number, source, requesterEmail} = fields;
   return {
@@ -126,7 +131,7 @@ export function buildTicket(
     statusId: initialStatus.id,
     isClosed: false,
     closedAt: null,
-    slaDueAt: null,
+    ...startSla(fields.priority, initialStatus, context),
     ...deriveTicketFields(fields, references),
   };
 }

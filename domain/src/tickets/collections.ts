@@ -7,7 +7,8 @@ export const ticketCollections = {
     schema: ticketSchema,
     readableBy: 'workTickets',
     isDepartmentScoped: true,
-    unindexedFields: ['description'],
+    unindexedFields: ['description', 'sla'],
+    crossTenantField: 'slaAlertAt',
   },
   ticketEntries: {
     schema: ticketEntrySchema,

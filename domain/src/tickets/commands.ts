@@ -10,7 +10,11 @@ const access = {permission: 'workTickets', module: 'tickets'} as const;
 export const ticketCommands = {
   createTicket: {
     ...access,
-    payloadSchema: ticketFieldsSchema.extend({id: idSchema}),
+    payloadSchema: ticketFieldsSchema.extend({
+      id: idSchema,
+      /** Dispatches a ticket without `assigneeId`, if the plan includes it. */
+      isAutoAssigned: z.boolean().optional(),
+    }),
   },
   updateTicket: {
     ...access,

@@ -31,9 +31,16 @@ export const ticketQueries = {
     equalityFields: ['isClosed', 'assigneeId'],
     sumField: 'estimatedMinutes',
     orderBy: [
+      {field: 'slaRiskAt', direction: 'asc'},
       {field: 'priorityRank', direction: 'desc'},
       {field: 'createdAt', direction: 'asc'},
     ],
+  }),
+  workload: defineQuery({
+    collection: 'tickets',
+    equalityFields: ['isClosed', 'assigneeId'],
+    sumField: 'estimatedMinutes',
+    orderBy: [],
   }),
   ticketsByNumber: defineQuery({
     collection: 'tickets',

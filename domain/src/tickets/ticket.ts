@@ -7,6 +7,7 @@ import {
   recordSchema,
   textSchema,
 } from '../records/fields';
+import {slaFieldsSchema} from '../sla/ticketSla';
 
 export const DEFAULT_ESTIMATED_MINUTES = 60;
 
@@ -30,6 +31,7 @@ export type TicketFields = z.infer<typeof ticketFieldsSchema>;
 export const ticketSchema = recordSchema.extend({
   ...ticketFieldsSchema.shape,
   ...customerScopeSchema.shape,
+  ...slaFieldsSchema.shape,
   /** Null while the creating command waits on the phone. */
   number: z.number().int().nullable(),
   source: z.enum(['manual', 'mail', 'portal', 'call']),
@@ -38,7 +40,6 @@ export const ticketSchema = recordSchema.extend({
   statusId: idSchema,
   isClosed: z.boolean(),
   closedAt: instantSchema.nullable(),
-  slaDueAt: instantSchema.nullable(),
   customerName: z.string().nullable(),
   contactName: z.string().nullable(),
   categoryName: z.string().nullable(),

@@ -4,6 +4,7 @@ import {
   uploadedFilesSchema,
 } from '../attachments/attachment';
 import {mailboxErrorSchema} from '../mail/mailbox';
+import {dispatchDecisionSchema} from '../dispatch/dispatchDecision';
 import {
   customerScopeSchema,
   idSchema,
@@ -11,6 +12,7 @@ import {
   recordSchema,
   textSchema,
 } from '../records/fields';
+import {slaClockNameSchema} from '../sla/ticketSla';
 import {prioritySchema} from './ticket';
 
 const entrySchema = recordSchema.extend({
@@ -116,6 +118,9 @@ const ticketEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('priorityChanged'), priority: prioritySchema}),
   z.object({type: z.literal('titleChanged'), title: z.string()}),
   z.object({type: z.literal('descriptionChanged')}),
+  z.object({type: z.literal('dispatched'), decision: dispatchDecisionSchema}),
+  z.object({type: z.literal('responseRecorded')}),
+  z.object({type: z.literal('slaBreached'), clock: slaClockNameSchema}),
   z.object({type: z.literal('estimateChanged'), estimatedMinutes: z.number()}),
 ]);
 export type TicketEvent = z.infer<typeof ticketEventSchema>;

@@ -3,9 +3,11 @@ import {attachmentHandlers} from '../attachments/handlers';
 import {categoryHandlers} from '../categories/handlers';
 import {companyHandlers} from '../company/handlers';
 import {customerHandlers} from '../customers/handlers';
+import {dispatchHandlers} from '../dispatch/handlers';
 import {mailHandlers} from '../mail/handlers';
 import {planHandlers} from '../plans/handlers';
 import {organisationHandlers} from '../organisation/handlers';
+import {slaHandlers} from '../sla/handlers';
 import {ticketHandlers} from '../tickets/handlers';
 import {workflowHandlers} from '../workflow/handlers';
 import type {CommandHandler} from './CommandContext';
@@ -15,9 +17,11 @@ export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
   ...categoryHandlers,
   ...companyHandlers,
   ...customerHandlers,
+  ...dispatchHandlers,
   ...mailHandlers,
   ...planHandlers,
   ...organisationHandlers,
+  ...slaHandlers,
   ...ticketHandlers,
   ...workflowHandlers,
 };

@@ -4,6 +4,7 @@ import type {Dependencies} from '../dependencies';
 import {pollMailboxes} from '../mail/pollMailboxes';
 import {deliverDueMails} from '../outbox/outbox';
 import {expireTrials} from '../plans/expireTrials';
+import {notifySlaBreaches} from '../sla/notifySlaBreaches';
 import {deliverDueTicketMails} from '../outbox/ticketMails';
 
 interface ScheduledJob {
@@ -30,6 +31,10 @@ export const scheduledJobs = {
   deleteExpiredUploads: {
     options: {schedule: 'every day 03:30', timeoutSeconds: 540},
     run: deleteExpiredUploads,
+  },
+  notifySlaBreaches: {
+    options: {schedule: 'every 1 minutes'},
+    run: notifySlaBreaches,
   },
   pollMailboxes: {
     options: {schedule: 'every 1 minutes', timeoutSeconds: 120, memory: '2GiB'},

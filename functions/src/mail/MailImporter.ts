@@ -1,10 +1,6 @@
 import {
   buildEntryFields,
-  buildHistoryEntry,
-  buildTicket,
   DEFAULT_ESTIMATED_MINUTES,
-  deriveStatusFields,
-  getInitialStatus,
   getReopenedStatus,
   matchCategory,
   splitQuotedHistory,
@@ -15,10 +11,11 @@ import {
   type TicketCategory,
   type WorkflowStatus,
 } from '@servitakt/domain';
-import {recordTicketCreation} from '../history/recordCustomerEvent';
 import {notifyOfMail} from '../notifications/ticketNotifications';
 import {queueTicketMails} from '../outbox/outbox';
 import type {RecordTransaction} from '../records/RecordTransaction';
+import {applyTicketStatus} from '../tickets/applyTicketStatus';
+import {TicketIntake} from '../tickets/TicketIntake';
 import {needsAcknowledgement} from './acknowledgements';
 import type {IncomingMail} from './incomingMail';
 import {attachMailFiles} from './mailFiles';
@@ -45,9 +42,8 @@ interface ImportContext {
 export class MailImporter {
   private readonly senders: SenderDirectory;
   private readonly threads: ThreadIndex;
-  private readonly idPrefix: string;
+  private readonly intake: TicketIntake;
   private readonly entryIdsToAcknowledge: string[] = [];
-  private idCount = 0;
 
   constructor(
     private readonly records: RecordTransaction,
@@ -55,7 +51,7 @@ export class MailImporter {
   ) {
     this.senders = new SenderDirectory(records);
     this.threads = new ThreadIndex(records);
-    this.idPrefix = records.generateId();
+    this.intake = new TicketIntake(records);
   }
 
   /** Fills the caches with parallel reads, so that `importMail` rarely waits for Firestore. */
@@ -79,6 +75,10 @@ export class MailImporter {
     return mail.isReport ? {outcome: 'ignored'} : this.createTicket(mail);
   }
 
+  dispatchTickets(): Promise<void> {
+    return this.intake.dispatchTickets();
+  }
+
   queueAcknowledgements(): void {
     queueTicketMails(
       this.records,
@@ -88,29 +88,21 @@ export class MailImporter {
   }
 
   private async createTicket(mail: IncomingMail): Promise<ImportResult> {
-    const {language, statuses, categories, mailbox, ownAddresses} =
-      this.context;
+    const {language, categories, mailbox, ownAddresses} = this.context;
     const sender = await this.senders.findSender(mail.from);
-    const number = await this.records.allocateNumber('tickets');
-    const ticket = this.records.create(
-      'tickets',
-      buildTicket(
-        {
-          id: this.generateOrderedId(),
-          number,
-          source: 'mail',
-          requesterEmail: mail.from || null,
-          title: buildTicketTitle(mail, language),
-          description: '',
-          priority: 'normal',
-          estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,
-        },
-        {...sender, category: matchCategory(categories, mail), assignee: null},
-        getInitialStatus(statuses),
-      ),
+    const ticket = await this.intake.addTicket(
+      {
+        id: this.records.generateOrderedId(),
+        source: 'mail',
+        requesterEmail: mail.from || null,
+        title: buildTicketTitle(mail, language),
+        description: '',
+        priority: 'normal',
+        estimatedMinutes: DEFAULT_ESTIMATED_MINUTES,
+      },
+      {...sender, category: matchCategory(categories, mail), assignee: null},
     );
-    this.threads.addTicket(number, ticket.id);
-    recordTicketCreation(this.records, ticket);
+    this.threads.addTicket(ticket.number, ticket.id);
     // What a first mail quotes or forwards is the request itself, so it stays in the body.
     const entryId = await this.storeMail(ticket, mail, {
       body: mail.text,
@@ -134,7 +126,8 @@ export class MailImporter {
       isFromStaff: senderKind === 'staff',
     });
     if (ticket.isClosed && senderKind === 'customer' && !mail.isAutomatic) {
-      this.reopenTicket(ticket);
+      const status = getReopenedStatus(this.context.statuses, ticket.statusId);
+      await applyTicketStatus(this.records, ticket, status);
     }
     await notifyOfMail(this.records, ticket, mail, senderKind === 'customer');
     return {outcome: 'attached', ticketId: ticket.id, entryId};
@@ -154,21 +147,6 @@ export class MailImporter {
     return (await this.threads.isParticipant(ticket.id, address))
       ? 'customer'
       : 'unverified';
-  }
-
-  private reopenTicket(ticket: Ticket): void {
-    const status = getReopenedStatus(this.context.statuses, ticket.statusId);
-    this.records.update(
-      'tickets',
-      ticket,
-      deriveStatusFields(status, this.records.now),
-    );
-    this.records.create(
-      'ticketEntries',
-      buildHistoryEntry({id: this.generateOrderedId(), ticket, author: null}, [
-        {type: 'statusChanged', statusName: status.name},
-      ]),
-    );
   }
 
   /** Returns the id of the new entry. */
@@ -196,7 +174,11 @@ export class MailImporter {
       unverifiedSender ? [] : participants,
     );
     const entry = this.records.create('ticketEntries', {
-      ...buildEntryFields({id: this.generateOrderedId(), ticket, author: null}),
+      ...buildEntryFields({
+        id: this.records.generateOrderedId(),
+        ticket,
+        author: null,
+      }),
       kind: 'mail',
       authorName: mail.fromName,
       isPublic: !unverifiedSender && !isFromStaff,
@@ -218,10 +200,5 @@ export class MailImporter {
     });
     await attachMailFiles(this.records, mail, entry);
     return entry.id;
-  }
-
-  /** The records of one transaction share `createdAt`, and Firestore breaks that tie by id. */
-  private generateOrderedId(): string {
-    return `${this.idPrefix}-${String(this.idCount++).padStart(4, '0')}`;
   }
 }

@@ -40,6 +40,7 @@ function commitMails(
       await importer.prefetchRecords(mails);
       const results: ImportResult[] = [];
       for (const mail of mails) results.push(await importer.importMail(mail));
+      await importer.dispatchTickets();
       importer.queueAcknowledgements();
       return results;
     },

@@ -13,6 +13,7 @@ import {attachUploads} from '../attachments/attachments';
 import type {CommandHandler} from '../commands/CommandContext';
 import {queueTicketMails} from '../outbox/outbox';
 import type {RecordTransaction} from '../records/RecordTransaction';
+import {stopResponseClock} from '../sla/stopResponseClock';
 import {
   buildMessageId,
   buildReplySubject,
@@ -68,6 +69,7 @@ export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
       .filter(reference => !isDerivedMessageId(reference)),
   });
   await attachUploads(records, attachments, caller.id, entry);
+  stopResponseClock(records, ticket);
   new ThreadIndex(records).addMail(messageId, ticketId, [to, ...cc]);
   queueTicketMails(records, 'reply', [id]);
 };

@@ -50,6 +50,21 @@ function buildHeadline(content: NotificationContent): Texts {
         de: `${content.authorName} hat eine Notiz geschrieben`,
         en: `${content.authorName} added a note`,
       };
+    case 'slaBreached':
+      return content.clock === 'response'
+        ? {
+            de: 'Die Reaktionszeit ist überschritten',
+            en: 'The response is overdue',
+          }
+        : {
+            de: 'Die Lösungszeit ist überschritten',
+            en: 'The resolution is overdue',
+          };
+    case 'dispatchFailed':
+      return {
+        de: 'Für ein Ticket kommt niemand infrage',
+        en: 'Nobody is eligible for a ticket',
+      };
     case 'trialEnding':
       return {
         de: `Ihre Testphase endet am ${formatDay(content.trialEndsAt, 'de-DE')}`,

@@ -1,4 +1,4 @@
-import type {Ticket} from '@servitakt/domain';
+import type {SlaClockName, Ticket} from '@servitakt/domain';
 import type {IncomingMail} from '../mail/incomingMail';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {notifyUsers, readRecipient, type NotifyOptions} from './notifyUsers';
@@ -6,19 +6,19 @@ import {notifyUsers, readRecipient, type NotifyOptions} from './notifyUsers';
 type TicketEvent =
   | {kind: 'ticketAssigned'; authorName: string | null}
   | {kind: 'customerReplied' | 'noteAdded'; authorName: string}
-  | {kind: 'mailBounced'};
+  | {kind: 'slaBreached'; clock: SlaClockName}
+  | {kind: 'mailBounced' | 'dispatchFailed'};
 
-/** Does nothing for an unassigned ticket, or if the assignee caused `event`. */
-export async function notifyAssignee(
+export function notifyOfTicket(
   records: RecordTransaction,
-  {id, number, title, assigneeId, customerId, departmentId}: Ticket,
+  userIds: readonly string[],
+  {id, number, title, customerId, departmentId}: Ticket,
   event: TicketEvent,
   options?: NotifyOptions,
 ): Promise<void> {
-  if (assigneeId === null) return;
-  await notifyUsers(
+  return notifyUsers(
     records,
-    [assigneeId],
+    userIds,
     {
       ticketId: id,
       customerId,
@@ -27,6 +27,17 @@ export async function notifyAssignee(
     },
     options,
   );
+}
+
+/** Does nothing for an unassigned ticket, or if the assignee caused `event`. */
+export async function notifyAssignee(
+  records: RecordTransaction,
+  ticket: Ticket,
+  event: TicketEvent,
+  options?: NotifyOptions,
+): Promise<void> {
+  if (ticket.assigneeId !== null)
+    await notifyOfTicket(records, [ticket.assigneeId], ticket, event, options);
 }
 
 /** Starts the reads of `notifyAssignee`, so that they share a round trip with the handler's. */

@@ -13,6 +13,7 @@ import {
 } from '@servitakt/domain';
 import DataLoader from 'dataloader';
 import {
+  AggregateField,
   FieldPath,
   type DocumentSnapshot,
   type Firestore,
@@ -51,6 +52,8 @@ export class RecordTransaction {
 
   private readonly changes = new Map<string, RecordChange>();
   private isDeriving = false;
+  private orderedIdPrefix: string | undefined;
+  private orderedIdCount = 0;
   /** Combines the reads of one tick into one round trip, and caches them. */
   private readonly loader: DataLoader<string, DocumentSnapshot>;
 
@@ -110,6 +113,27 @@ export class RecordTransaction {
     return this.runQuery<Name>(
       afterId === null ? page : page.startAfter(afterId),
     );
+  }
+
+  /** Returns the count and the total of `query.sumField`. It takes no locks, so the result may be stale at the commit. */
+  async readTotals(query: RecordQuery): Promise<{count: number; sum: number}> {
+    if (!query.sumField)
+      throw new Error(
+        `readTotals needs sumField in the query of ${query.collection}`,
+      );
+    const snapshot = await this.translateQuery({...query, orderBy: []})
+      .aggregate({
+        count: AggregateField.count(),
+        sum: AggregateField.sum(query.sumField),
+      })
+      .get();
+    return snapshot.data();
+  }
+
+  /** Returns ascending ids. The records of one transaction share `createdAt`, and Firestore breaks that tie by id. */
+  generateOrderedId(): string {
+    this.orderedIdPrefix ??= this.generateId();
+    return `${this.orderedIdPrefix}-${String(this.orderedIdCount++).padStart(4, '0')}`;
   }
 
   generateId(): string {

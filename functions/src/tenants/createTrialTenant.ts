@@ -52,6 +52,8 @@ export function createTrialTenant(
         isTrialReminderSent: false,
         requestedPlan: null,
         billingMode: 'direct',
+        slaPolicy: null,
+        dispatchesIncomingTickets: true,
       });
       for (const status of buildDefaultWorkflow(language)) {
         records.create('workflowStatuses', status);

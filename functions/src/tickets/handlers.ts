@@ -1,52 +1,37 @@
 import {
+  applyPriorityToSla,
   assertTransitionAllowed,
   buildNoteEntry,
-  buildQuery,
-  buildTicket,
-  deriveStatusFields,
   deriveTicketFields,
-  getInitialStatus,
   listEditEvents,
-  workflowQueries,
 } from '@servitakt/domain';
 import {attachUploads} from '../attachments/attachments';
 import type {CommandHandler} from '../commands/CommandContext';
-import {
-  recordTicketClosure,
-  recordTicketCreation,
-} from '../history/recordCustomerEvent';
 import {startLongJob} from '../jobs/longJobs';
 import {
   notifyAssignee,
   notifyOfAssignment,
   prefetchAssignee,
 } from '../notifications/ticketNotifications';
+import {applyTicketStatus} from './applyTicketStatus';
 import {mergeTicketUpdate} from './mergeTicketUpdate';
 import {readReferences} from './readReferences';
 import {recordHistory} from './recordHistory';
+import {openTicket} from './TicketIntake';
 
 const createTicket: CommandHandler<'createTicket'> = async (
   context,
   payload,
 ) => {
   const {records} = context;
-  const [references, statuses, number] = await Promise.all([
-    readReferences(context, payload, null),
-    records.listAll(buildQuery(workflowQueries.statuses)),
-    records.allocateNumber('tickets'),
+  await Promise.all([
+    openTicket(
+      records,
+      {...payload, source: 'manual', requesterEmail: null},
+      readReferences(context, payload, null),
+    ),
     prefetchAssignee(records, payload.assigneeId),
   ]);
-  const ticket = records.create(
-    'tickets',
-    buildTicket(
-      {...payload, number, source: 'manual', requesterEmail: null},
-      references,
-      getInitialStatus(statuses),
-    ),
-  );
-  recordHistory(records, ticket, [{type: 'created'}]);
-  await notifyOfAssignment(records, ticket);
-  recordTicketCreation(records, ticket);
 };
 
 const updateTicket: CommandHandler<'updateTicket'> = async (
@@ -57,11 +42,10 @@ const updateTicket: CommandHandler<'updateTicket'> = async (
   const before = await context.getVisible('tickets', update.id);
   const fields = await mergeTicketUpdate(context, before, update);
   const references = await readReferences(context, fields, before);
-  const after = records.update(
-    'tickets',
-    before,
-    deriveTicketFields(fields, references),
-  );
+  const after = records.update('tickets', before, {
+    ...deriveTicketFields(fields, references),
+    ...applyPriorityToSla(before, fields.priority, context.tenant),
+  });
   if (after.customerId !== before.customerId)
     await startLongJob(records, 'refreshTicketScope', after.id);
   if (after.title !== before.title)
@@ -84,11 +68,7 @@ const changeTicketStatus: CommandHandler<'changeTicketStatus'> = async (
     records.get('workflowStatuses', statusId),
   ]);
   assertTransitionAllowed(from, to);
-  records.update('tickets', ticket, deriveStatusFields(to, records.now));
-  recordHistory(records, ticket, [
-    {type: 'statusChanged', statusName: to.name},
-  ]);
-  if (to.isClosed && !ticket.isClosed) recordTicketClosure(records, ticket);
+  await applyTicketStatus(records, ticket, to);
 };
 
 const addTicketNote: CommandHandler<'addTicketNote'> = async (

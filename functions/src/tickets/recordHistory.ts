@@ -14,7 +14,7 @@ export function recordHistory(
   records.create(
     'ticketEntries',
     buildHistoryEntry(
-      {id: records.generateId(), ticket, author: records.actor},
+      {id: records.generateOrderedId(), ticket, author: records.actor},
       events,
     ),
   );

@@ -69,7 +69,7 @@ const updateWorkflowStatus: CommandHandler<'updateWorkflowStatus'> = async (
   const workflow = changeStatus(statuses, status.id, {...fields, ...changes});
   assertWorkflowValid(workflow, status);
   saveWorkflow(records, statuses, workflow, status.id);
-  if (changes.isClosed !== undefined)
+  if (changes.isClosed !== undefined || changes.pausesSla !== undefined)
     await startLongJob(records, 'refreshTicketStatus', status.id);
 };
 

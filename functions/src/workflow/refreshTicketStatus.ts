@@ -1,13 +1,11 @@
 import {
   buildQuery,
-  deriveStatusFields,
   ticketQueries,
   type WorkflowStatus,
 } from '@servitakt/domain';
-import {recordTicketClosure} from '../history/recordCustomerEvent';
 import {defineJobStep} from '../jobs/jobStep';
 import type {RecordTransaction} from '../records/RecordTransaction';
-import {recordHistory} from '../tickets/recordHistory';
+import {applyTicketStatus} from '../tickets/applyTicketStatus';
 
 /** Follows the redirects of deleted statuses, because a target may have been deleted too. */
 async function resolveStatus(
@@ -20,24 +18,13 @@ async function resolveStatus(
   return resolveStatus(records, targetStatusId);
 }
 
-/** Copies `isClosed` to the tickets of a status, or moves them to the target of a deleted one. */
+/** Applies `isClosed` and `pausesSla` to the tickets of a status, or moves them to the target of a deleted one. */
 export const refreshTicketStatusSteps = [
   defineJobStep(
     statusId => buildQuery(ticketQueries.tickets, {equals: {statusId}}),
     async (records, ticket, statusId) => {
       const status = await resolveStatus(records, statusId);
-      records.update(
-        'tickets',
-        ticket,
-        deriveStatusFields(status, ticket.closedAt ?? records.now),
-      );
-      if (status.isClosed && !ticket.isClosed)
-        recordTicketClosure(records, ticket);
-      if (status.id !== statusId) {
-        recordHistory(records, ticket, [
-          {type: 'statusChanged', statusName: status.name},
-        ]);
-      }
+      await applyTicketStatus(records, ticket, status);
     },
   ),
 ];

@@ -10,6 +10,8 @@ export function describeIssue(
     return t('validation.required');
   if (issue.code === 'custom' && issue.params?.isFreeMailDomain)
     return t('validation.freeMailDomain', {domain: issue.input});
+  if (issue.code === 'custom' && issue.params?.isBeforeResponse)
+    return t('sla.beforeResponse');
   switch (issue.code) {
     case 'too_small':
       return t(

@@ -12,12 +12,15 @@ import {
   CustomerCreateScreen,
   CustomerEditScreen,
 } from '@app/features/customers';
+import {DispatchSettingsScreen} from '@app/features/dispatch';
+import {TicketsAtRiskScreen} from '@app/features/home';
 import {
   NotificationSettingsScreen,
   NotificationsScreen,
 } from '@app/features/notifications';
 import {PlanScreen} from '@app/features/plans';
 import {SearchScreen} from '@app/features/search';
+import {SlaSettingsScreen} from '@app/features/sla';
 import {
   DepartmentsScreen,
   RolesScreen,
@@ -76,6 +79,7 @@ export function AppNavigator(): ReactElement {
         getId={getRouteId}
       />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="TicketsAtRisk" component={TicketsAtRiskScreen} />
       <Stack.Screen name="CustomerCreate" component={CustomerCreateScreen} />
       <Stack.Screen
         name="CustomerEdit"
@@ -153,6 +157,11 @@ export function AppNavigator(): ReactElement {
           getId={getRouteId}
         />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="SlaSettings" component={SlaSettingsScreen} />
+        <Stack.Screen
+          name="DispatchSettings"
+          component={DispatchSettingsScreen}
+        />
         <Stack.Screen name="CategoryCreate" component={CategoryCreateScreen} />
         <Stack.Screen
           name="CategoryEdit"

@@ -36,11 +36,14 @@ export type StackRoutes = {
   ContactCreate: {customerId: string};
   ContactEdit: {contactId: string};
   Search: undefined;
+  TicketsAtRisk: undefined;
   Settings: undefined;
   Workflow: undefined;
   StatusCreate: undefined;
   StatusEdit: {statusId: string};
   Categories: undefined;
+  SlaSettings: undefined;
+  DispatchSettings: undefined;
   CategoryCreate: undefined;
   CategoryEdit: {categoryId: string};
   Company: undefined;

@@ -10,4 +10,8 @@ export {useSearch} from './hooks/useSearch';
 export type {LoadStatus, RecordList} from './hooks/useSource';
 export {useSubmit, type Prediction} from './hooks/useSubmit';
 export {formatCount, useTotals} from './hooks/useTotals';
-export {predictCreate, predictUpdate} from './pendingChange';
+export {
+  predictCreate,
+  predictUpdate,
+  type PendingChange,
+} from './pendingChange';

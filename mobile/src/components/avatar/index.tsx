@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -28,10 +29,16 @@ function getTone(name: string): Tone {
 interface Props {
   /** Null shows a neutral figure. */
   name: string | null;
+  /** Replaces the neutral figure. */
+  icon?: LucideIcon;
   size?: number;
 }
 
-export function Avatar({name, size = 28}: Props): ReactElement {
+export function Avatar({
+  name,
+  icon: Icon = UserRound,
+  size = 28,
+}: Props): ReactElement {
   const {background, text} = useTheme().tones[name ? getTone(name) : 'neutral'];
   const fontSize = Math.max(12, Math.round(size * 0.35));
   return (
@@ -49,7 +56,7 @@ export function Avatar({name, size = 28}: Props): ReactElement {
           {getInitials(name)}
         </Text>
       ) : (
-        <UserRound size={size * 0.55} color={text} />
+        <Icon size={size * 0.55} color={text} />
       )}
     </View>
   );

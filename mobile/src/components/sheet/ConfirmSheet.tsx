@@ -9,17 +9,19 @@ interface Props {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  isDestructive?: boolean;
   /** The sheet closes afterwards. */
   onConfirm: () => void;
   onClose: () => void;
 }
 
-/** Asks before a destructive action. */
+/** Asks before an action that cannot be undone. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
   cancelLabel,
+  isDestructive = true,
   onConfirm,
   onClose,
 }: Props): ReactElement {
@@ -29,7 +31,7 @@ export function ConfirmSheet({
       <Text color="secondaryText">{message}</Text>
       <Button
         label={confirmLabel}
-        variant="danger"
+        variant={isDestructive ? 'danger' : 'primary'}
         onPress={() => {
           onClose();
           onConfirm();

@@ -1,1 +1,2 @@
 export {HomeScreen} from './screens/HomeScreen';
+export {TicketsAtRiskScreen} from './screens/TicketsAtRiskScreen';

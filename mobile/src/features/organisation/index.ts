@@ -1,5 +1,6 @@
 export {DepartmentPickerSheet} from './components/department-picker-sheet';
 export {SkillsField} from './components/skills-field';
+export {WorkingHoursField} from './components/working-hours-field';
 export {useActiveUsers} from './hooks/useActiveUsers';
 export {useDepartments} from './hooks/useDepartments';
 export {DepartmentsScreen} from './screens/DepartmentsScreen';

@@ -5,9 +5,11 @@ import {
   type LabelledPhone,
   type Mailbox,
   type Site,
+  type SlaPolicy,
   type WorkingHours,
 } from '@servitakt/domain';
 import type {TFunction} from 'i18next';
+import {describeSlaPolicy} from '@app/i18n/describeSlaPolicy';
 import {describeWorkingHours} from '@app/i18n/describeWorkingHours';
 import type {Format} from '@app/i18n/useFormat';
 
@@ -57,6 +59,7 @@ const FORMATTER_BY_FIELD: Record<string, ValueFormatter> = {
   customHolidays: formatCustomHolidays,
   order: (index: number) => String(index + 1),
   sites: (sites: Site[]) => sites.map(formatSite).join('\n'),
+  slaPolicy: (policy: SlaPolicy, t) => describeSlaPolicy(t, policy),
   workingHours: (hours: WorkingHours, t) => describeWorkingHours(t, hours),
 };
 

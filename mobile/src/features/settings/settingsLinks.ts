@@ -1,6 +1,7 @@
 import type {Permission} from '@servitakt/domain';
 import type {ParseKeys} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -12,6 +13,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Signature from 'lucide-react-native/icons/signature';
 import Users from 'lucide-react-native/icons/users';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tags from 'lucide-react-native/icons/tags';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Workflow from 'lucide-react-native/icons/workflow';
@@ -95,6 +97,24 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     tone: 'progress',
     titleKey: 'workflow.categories',
     hintKey: 'workflow.categoriesHint',
+    permission: 'manageWorkflow',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'SlaSettings',
+    icon: AlarmClock,
+    tone: 'danger',
+    titleKey: 'sla.title',
+    hintKey: 'sla.settingsHint',
+    permission: 'manageWorkflow',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'DispatchSettings',
+    icon: Sparkles,
+    tone: 'warning',
+    titleKey: 'dispatch.title',
+    hintKey: 'dispatch.settingsHint',
     permission: 'manageWorkflow',
   },
   {

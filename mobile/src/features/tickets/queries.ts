@@ -22,9 +22,9 @@ export function buildTicketSearchQuery(token: string): RecordQuery<'tickets'> {
   return buildQuery(ticketQueries.ticketSearch, {contains: token});
 }
 
-/** A user's open tickets, most urgent first. */
+/** The open tickets of one user, or of all without `assigneeId`: first by SLA risk, then by priority. */
 export function buildAssignedTicketsQuery(
-  assigneeId: string,
+  assigneeId: string | undefined,
 ): RecordQuery<'tickets'> {
   return buildQuery(ticketQueries.ticketsByUrgency, {
     equals: {isClosed: false, assigneeId},

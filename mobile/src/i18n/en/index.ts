@@ -6,6 +6,7 @@ import common from './common.json';
 import company from './company.json';
 import customers from './customers.json';
 import devicePermissions from './devicePermissions.json';
+import dispatch from './dispatch.json';
 import errors from './errors.json';
 import failures from './failures.json';
 import home from './home.json';
@@ -19,6 +20,7 @@ import permissions from './permissions.json';
 import records from './records.json';
 import search from './search.json';
 import settings from './settings.json';
+import sla from './sla.json';
 import sync from './sync.json';
 import tickets from './tickets.json';
 import time from './time.json';
@@ -35,6 +37,7 @@ export const en: typeof de = {
   company,
   customers,
   devicePermissions,
+  dispatch,
   errors,
   failures,
   home,
@@ -48,6 +51,7 @@ export const en: typeof de = {
   records,
   search,
   settings,
+  sla,
   sync,
   tickets,
   time,

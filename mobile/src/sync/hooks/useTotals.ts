@@ -60,7 +60,9 @@ export function useTotals(query: RecordQuery | null): Totals | null {
   };
 }
 
-export function formatCount(totals: Totals | null): string {
+export function formatCount(
+  totals: Pick<Totals, 'count' | 'isPartial'> | null,
+): string {
   if (!totals) return '–';
   return totals.isPartial ? `${totals.count}+` : String(totals.count);
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {sortByUrgency} from '@servitakt/domain';
 import Coffee from 'lucide-react-native/icons/coffee';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {Section} from '@app/components/section';
 import {SyncStrip} from '@app/components/sync-strip';
 import {TrialCard} from '@app/features/plans';
 import {buildAssignedTicketsQuery, TicketList} from '@app/features/tickets';
+import {useNow} from '@app/hooks/useNow';
 import {useToggle} from '@app/hooks/useToggle';
 import {useCurrentUser} from '@app/providers/AccountContext';
 import {useRecords} from '@app/sync';
@@ -22,6 +24,7 @@ export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const tickets = useRecords(buildAssignedTicketsQuery(useCurrentUser().id));
+  const now = useNow();
   const quickActions = useToggle();
 
   return (
@@ -29,7 +32,7 @@ export function HomeScreen(): ReactElement {
       <HomeHeader />
       <SyncStrip />
       <TicketList
-        tickets={tickets}
+        tickets={{...tickets, rows: sortByUrgency(tickets.rows, now)}}
         header={
           <>
             <TrialCard />

@@ -26,9 +26,15 @@ export function useDescribeNotification(): (
                 }),
           body: getTicketLabel(content),
         };
-      case 'mailBounced':
+      case 'slaBreached':
         return {
-          title: t('notifications.titles.mailBounced'),
+          title: t(`sla.breaches.${content.clock}`),
+          body: getTicketLabel(content),
+        };
+      case 'mailBounced':
+      case 'dispatchFailed':
+        return {
+          title: t(`notifications.titles.${content.kind}`),
           body: getTicketLabel(content),
         };
       case 'trialEnding':

@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {hasPermission} from '@servitakt/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,7 +38,9 @@ export function SettingsScreen({
                     leading={<IconTile icon={icon} tone={tone} />}
                     title={t(titleKey)}
                     subtitle={t(hintKey)}
-                    onPress={() => navigation.navigate(route)}
+                    onPress={() =>
+                      navigation.dispatch(CommonActions.navigate(route))
+                    }
                   />
                 ))}
             </RowGroup>

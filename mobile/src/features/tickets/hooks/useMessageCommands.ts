@@ -8,12 +8,14 @@ import {
   type Ticket,
   type TicketEntry,
 } from '@servitakt/domain';
+import {predictResponse} from '@app/features/sla';
 import {useCurrentUser} from '@app/providers/AccountContext';
 import {useDependencies} from '@app/providers/DependenciesContext';
 import {
   predictCreate,
   predictUpdate,
   useSubmit,
+  type PendingChange,
   type Prediction,
 } from '@app/sync';
 import {getTicketLabel} from '../describeTicket';
@@ -34,11 +36,15 @@ export function useMessageCommands(ticket: Ticket): MessageCommands {
   function predictEntry(
     entry: Draft<TicketEntry>,
     {attachments}: MessageContent,
+    ticketChanges: PendingChange[] = [],
   ): Prediction {
     return {
       label,
       files: attachments,
-      predict: () => [predictCreate('ticketEntries', author.tenantId, entry)],
+      predict: () => [
+        predictCreate('ticketEntries', author.tenantId, entry),
+        ...ticketChanges,
+      ],
     };
   }
 
@@ -56,7 +62,11 @@ export function useMessageCommands(ticket: Ticket): MessageCommands {
       return submitCommand(
         'sendTicketReply',
         {...content, id, ticketId: ticket.id},
-        predictEntry(buildReplyEntry({id, ticket, author}, content), content),
+        predictEntry(
+          buildReplyEntry({id, ticket, author}, content),
+          content,
+          predictResponse(ticket),
+        ),
       );
     },
     retryReply: entry =>

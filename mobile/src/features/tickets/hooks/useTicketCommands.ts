@@ -1,4 +1,5 @@
 import {
+  applyPriorityToSla,
   assertTransitionAllowed,
   buildFieldUpdate,
   buildTicket,
@@ -12,7 +13,7 @@ import {
   type WorkflowStatus,
 } from '@servitakt/domain';
 import {useWorkflow} from '@app/features/workflow';
-import {useCurrentUser} from '@app/providers/AccountContext';
+import {useAccount} from '@app/providers/AccountContext';
 import {predictCreate, predictUpdate, useSubmit} from '@app/sync';
 import {getTicketLabel} from '../describeTicket';
 
@@ -20,7 +21,7 @@ import {getTicketLabel} from '../describeTicket';
 interface TicketCommands {
   createTicket: (
     id: string,
-    fields: TicketFields,
+    fields: TicketFields & {isAutoAssigned?: boolean},
     references: TicketReferences,
   ) => Promise<boolean>;
   /** `ticket` is the version that the edit started from. `references` names the newly chosen records. */
@@ -30,10 +31,15 @@ interface TicketCommands {
     references?: Partial<TicketReferences>,
   ) => Promise<boolean>;
   changeStatus: (ticket: Ticket, status: WorkflowStatus) => Promise<boolean>;
+  /** The server chooses the assignee, unless someone has changed it from `baseAssigneeId`. */
+  dispatchTicket: (
+    ticket: Ticket,
+    baseAssigneeId: string | null,
+  ) => Promise<boolean>;
 }
 
 export function useTicketCommands(): TicketCommands {
-  const user = useCurrentUser();
+  const {user, tenant} = useAccount();
   const {submitCommand} = useSubmit();
   const statuses = useWorkflow().rows;
 
@@ -58,6 +64,7 @@ export function useTicketCommands(): TicketCommands {
                 },
                 references,
                 getInitialStatus(statuses),
+                {tenant, now: Date.now()},
               ),
             ),
           ],
@@ -70,17 +77,31 @@ export function useTicketCommands(): TicketCommands {
       return submitCommand('updateTicket', update, {
         label: getTicketLabel(ticket),
         predict: () => [
-          predictUpdate(
-            'tickets',
-            ticket,
-            deriveTicketFields(
+          predictUpdate('tickets', ticket, {
+            ...deriveTicketFields(
               {...ticket, ...values},
               {...getTicketReferences(ticket), ...references},
             ),
-          ),
+            ...applyPriorityToSla(
+              ticket,
+              values.priority ?? ticket.priority,
+              tenant,
+            ),
+          }),
         ],
       });
     },
+
+    dispatchTicket: (ticket, baseAssigneeId) =>
+      submitCommand(
+        'dispatchTicket',
+        {id: ticket.id, baseAssigneeId},
+        {
+          label: getTicketLabel(ticket),
+          // The empty change marks the ticket as pending.
+          predict: () => [predictUpdate('tickets', ticket, {})],
+        },
+      ),
 
     changeStatus: (ticket, status) =>
       submitCommand(
@@ -95,7 +116,7 @@ export function useTicketCommands(): TicketCommands {
               predictUpdate(
                 'tickets',
                 ticket,
-                deriveStatusFields(status, Date.now()),
+                deriveStatusFields(ticket, status, {tenant, now: Date.now()}),
               ),
             ];
           },

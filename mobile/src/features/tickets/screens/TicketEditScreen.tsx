@@ -11,7 +11,7 @@ export function TicketEditScreen({
   route,
 }: ScreenProps<'TicketEdit'>): ReactElement {
   const {t} = useTranslation();
-  const {updateTicket} = useTicketCommands();
+  const {updateTicket, dispatchTicket} = useTicketCommands();
   const state = useRecord('tickets', route.params.ticketId);
   const ticket = useInitialRecord(state.record);
 
@@ -21,7 +21,10 @@ export function TicketEditScreen({
     <TicketForm
       ticket={ticket}
       initialValues={ticket}
-      onSave={(fields, references) => updateTicket(ticket, fields, references)}
+      onSave={async ({isAutoAssigned, ...fields}, references) =>
+        (await updateTicket(ticket, fields, references)) &&
+        (!isAutoAssigned || dispatchTicket(ticket, fields.assigneeId))
+      }
     />
   );
 }

@@ -8,7 +8,6 @@ import {IconButton} from '@app/components/icon-button';
 import {Logo} from '@app/components/logo';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
-import {Touchable} from '@app/components/touchable';
 import {NotificationBell} from '@app/features/notifications';
 import {
   buildAssignedTicketsQuery,
@@ -18,7 +17,9 @@ import {
 import {useNow} from '@app/hooks/useNow';
 import {useFormat} from '@app/i18n/useFormat';
 import {useCurrentUser} from '@app/providers/AccountContext';
-import {formatCount, useTotals} from '@app/sync';
+import {useTotals} from '@app/sync';
+import {useTicketsAtRisk} from '../../hooks/useTicketsAtRisk';
+import {CountTile} from './CountTile';
 import {useStyles} from './styles';
 
 /** A count needs few rows: above this many it comes from an aggregate query. */
@@ -26,7 +27,6 @@ const COUNT_PAGE_SIZE = 10;
 
 const COUNT_COLORS = {
   mine: 'onHeader',
-  critical: 'onHeaderDanger',
   unassigned: 'onHeaderAccent',
 } as const;
 
@@ -36,12 +36,11 @@ function getDayPart(now: number): 'morning' | 'day' | 'evening' {
   return hour < 18 ? 'day' : 'evening';
 }
 
-function CountTile({
+function PresetTile({
   preset,
 }: {
   preset: keyof typeof COUNT_COLORS;
 }): ReactElement {
-  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -51,25 +50,29 @@ function CountTile({
       : buildTicketsQuery(getPresetFilter(preset, user.id), COUNT_PAGE_SIZE),
   );
   return (
-    <Touchable
+    <CountTile
+      label={t(`home.counts.${preset}`)}
+      totals={totals}
+      color={COUNT_COLORS[preset]}
       onPress={() =>
         navigation.navigate('Tabs', {screen: 'Tickets', params: {preset}})
       }
-      style={styles.tile}>
-      <Text
-        variant="screen"
-        color={totals?.count ? COUNT_COLORS[preset] : 'onHeader'}
-        maxFontSizeMultiplier={1.3}>
-        {formatCount(totals)}
-      </Text>
-      <Text
-        variant="caption"
-        color="onHeaderSecondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}>
-        {t(`home.counts.${preset}`)}
-      </Text>
-    </Touchable>
+    />
+  );
+}
+
+function AtRiskTile(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {rows, hasMore, status} = useTicketsAtRisk();
+  const isKnown = status === 'ready' || rows.length > 0;
+  return (
+    <CountTile
+      label={t('sla.atRisk')}
+      totals={isKnown ? {count: rows.length, isPartial: hasMore} : null}
+      color="onHeaderDanger"
+      onPress={() => navigation.navigate('TicketsAtRisk')}
+    />
   );
 }
 
@@ -114,9 +117,9 @@ export function HomeHeader(): ReactElement {
         </Text>
       </View>
       <Row style={styles.tiles}>
-        <CountTile preset="mine" />
-        <CountTile preset="critical" />
-        <CountTile preset="unassigned" />
+        <PresetTile preset="mine" />
+        <AtRiskTile />
+        <PresetTile preset="unassigned" />
       </Row>
     </HeaderSurface>
   );

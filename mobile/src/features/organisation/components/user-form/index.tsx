@@ -2,10 +2,10 @@ import {buildFieldUpdate, userFieldsSchema, type User} from '@servitakt/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 import {TextField} from '@app/components/field/TextField';
 import {FormScreen} from '@app/components/form-screen';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
+import {decimalTextSchema} from '@app/i18n/decimalTextSchema';
 import {useLanguage} from '@app/i18n/useFormat';
 import {useConfirmedCommand} from '../../hooks/useConfirmedCommand';
 import {UserDepartmentField} from '../department-field/UserDepartmentField';
@@ -15,12 +15,9 @@ import {WorkingHoursField} from '../working-hours-field';
 import {HolidayStateField} from './HolidayStateField';
 
 const formSchema = userFieldsSchema.extend({
-  weeklyCapacityH: z
-    .string()
-    .trim()
-    .min(1)
-    .transform(text => Number(text.replace(',', '.')))
-    .pipe(userFieldsSchema.shape.weeklyCapacityH),
+  weeklyCapacityH: decimalTextSchema.pipe(
+    userFieldsSchema.shape.weeklyCapacityH,
+  ),
 });
 
 export function UserForm({user}: {user: User}): ReactElement {

@@ -15,11 +15,13 @@ import {STEP_MINUTES, TimeStepper} from './TimeStepper';
 import {WeekTable} from './WeekTable';
 
 interface Props {
+  label?: string;
   workingHours: WorkingHours;
   onChange: (workingHours: WorkingHours) => void;
 }
 
 export function WorkingHoursField({
+  label,
   workingHours,
   onChange,
 }: Props): ReactElement {
@@ -43,7 +45,7 @@ export function WorkingHoursField({
   }
 
   return (
-    <Field label={t('records.fields.workingHours')}>
+    <Field label={label ?? t('records.fields.workingHours')}>
       <WeekTable workingHours={workingHours} onSelectDay={setDayIndex} />
       {weekday && (
         <Sheet

@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
 import {useTheme, type Tone} from '@app/theme';
@@ -8,7 +8,7 @@ import {useStyles} from './styles';
 
 interface Props {
   icon: LucideIcon;
-  label: string;
+  label: ReactNode;
   time: string;
   tone?: Tone;
   /** Shows that tapping the header opens more. */

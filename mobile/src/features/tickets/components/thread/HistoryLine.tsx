@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat, type Format} from '@app/i18n/useFormat';
+import {DispatchLine} from './DispatchLine';
 import {EntryHeader} from './EntryHeader';
 import {useStyles} from './styles';
 
@@ -19,6 +20,16 @@ function describeEvent(
       return t(`tickets.events.${event.type}`);
     case 'acknowledged':
       return t('tickets.events.acknowledged', {email: event.recipient});
+    case 'responseRecorded':
+      return t('sla.responseRecorded');
+    case 'slaBreached':
+      return t(`sla.breaches.${event.clock}`);
+    case 'dispatched': {
+      const [assignee] = event.decision.candidates;
+      return assignee
+        ? t('dispatch.assigned', {name: assignee.name})
+        : t('dispatch.nobody');
+    }
     case 'statusChanged':
       return t('tickets.events.statusChanged', {name: event.statusName});
     case 'titleChanged':
@@ -63,6 +74,15 @@ export function HistoryLine({
   const description = entry.events
     .map(event => describeEvent(t, format, event))
     .join(', ');
+  const dispatch = entry.events.find(event => event.type === 'dispatched');
+  if (dispatch)
+    return (
+      <DispatchLine
+        decision={dispatch.decision}
+        label={description}
+        time={time}
+      />
+    );
   return (
     <View style={styles.historyLine}>
       <EntryHeader

@@ -1,4 +1,4 @@
-import type {Ticket, WorkflowStatus} from '@servitakt/domain';
+import {isSlaAtRisk, type Ticket, type WorkflowStatus} from '@servitakt/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +8,7 @@ import {Card} from '@app/components/card';
 import {Chip, PendingSyncChip} from '@app/components/chip';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
+import {SlaChip} from '@app/features/sla';
 import {useFormat} from '@app/i18n/useFormat';
 import {PRIORITY_APPEARANCES} from '../../appearance';
 import {getTicketCaption} from '../../describeTicket';
@@ -33,11 +34,12 @@ export function TicketCard({
   const {t} = useTranslation();
   const {formatAge} = useFormat();
   const {priority} = ticket;
-  const isUrgent = priority === 'critical' && !ticket.isClosed;
+  const isAtRisk = isSlaAtRisk(ticket, now);
+  const hasCountdown = ticket.sla !== null && !ticket.isClosed;
 
   return (
-    <Card style={[styles.card, isUrgent && styles.urgentCard, style]}>
-      {isUrgent && <View style={styles.stripe} />}
+    <Card style={[styles.card, isAtRisk && styles.atRiskCard, style]}>
+      {isAtRisk && <View style={styles.stripe} />}
       <Row>
         <Text
           variant="caption"
@@ -53,7 +55,8 @@ export function TicketCard({
       </Text>
       <Row isWrapping style={styles.chips}>
         <PendingSyncChip recordId={ticket.id} />
-        {ticket.number !== null && (
+        <SlaChip ticket={ticket} now={now} />
+        {!hasCountdown && ticket.number !== null && (
           <Chip label={formatAge(ticket.createdAt, now)} icon={Clock} />
         )}
         {priority !== 'normal' && (

@@ -2,7 +2,7 @@ import {createStyles, space} from '@app/theme';
 
 export const useStyles = createStyles(({tones}) => ({
   card: {gap: 0, overflow: 'hidden'},
-  urgentCard: {borderColor: tones.danger.solid},
+  atRiskCard: {borderColor: tones.danger.solid},
   stripe: {
     position: 'absolute',
     top: 0,

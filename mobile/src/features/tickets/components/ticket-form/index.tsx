@@ -9,6 +9,7 @@ import {
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 import {Avatar} from '@app/components/avatar';
 import {Field} from '@app/components/field';
 import {PickerField} from '@app/components/field/PickerField';
@@ -17,6 +18,7 @@ import {FormScreen} from '@app/components/form-screen';
 import {SegmentedControl} from '@app/components/segmented-control';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
 import {ContactPickerSheet, CustomerPickerSheet} from '@app/features/customers';
+import {DispatchIcon} from '@app/features/dispatch';
 import {CategoryField} from '@app/features/workflow';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
 import {useFormat} from '@app/i18n/useFormat';
@@ -25,12 +27,15 @@ import {AssigneeSheet} from '../assignee-sheet';
 
 const ESTIMATE_CHOICES_MINUTES = [15, 30, 60, 120, 240, 480, 960];
 
+const formSchema = ticketFieldsSchema.extend({isAutoAssigned: z.boolean()});
+type FormValues = z.infer<typeof formSchema>;
+
 interface Props {
   /** Null for a new ticket. */
   ticket: Ticket | null;
   initialValues: TicketFields;
   onSave: (
-    fields: TicketFields,
+    values: FormValues,
     references: TicketReferences,
   ) => Promise<boolean>;
   onSaved?: () => void;
@@ -44,7 +49,10 @@ export function TicketForm({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {formatDuration} = useFormat();
-  const form = useSchemaForm(ticketFieldsSchema, initialValues);
+  const form = useSchemaForm(formSchema, {
+    ...initialValues,
+    isAutoAssigned: false,
+  });
   const {control} = form;
   const [
     customerId,
@@ -53,6 +61,7 @@ export function TicketForm({
     assigneeId,
     priority,
     estimatedMinutes,
+    isAutoAssigned,
   ] = useWatch({
     control,
     name: [
@@ -62,6 +71,7 @@ export function TicketForm({
       'assigneeId',
       'priority',
       'estimatedMinutes',
+      'isAutoAssigned',
     ],
   });
   const {references, customer} = useFormReferences(
@@ -69,7 +79,7 @@ export function TicketForm({
     ticket,
   );
 
-  function changeFields(values: Partial<TicketFields>): void {
+  function changeFields(values: Partial<FormValues>): void {
     form.setValues(values, {shouldDirty: true});
   }
 
@@ -156,15 +166,32 @@ export function TicketForm({
       </Field>
       <PickerField
         label={t('tickets.assignee')}
-        value={references.assignee?.name}
+        value={
+          isAutoAssigned ? t('dispatch.automatic') : references.assignee?.name
+        }
         placeholder={t('tickets.unassigned')}
-        leading={<Avatar name={references.assignee?.name ?? null} />}
+        leading={
+          isAutoAssigned ? (
+            <DispatchIcon />
+          ) : (
+            <Avatar name={references.assignee?.name ?? null} />
+          )
+        }
         renderSheet={close => (
           <AssigneeSheet
             selectedId={assigneeId}
+            isAutomaticSelected={isAutoAssigned}
             savedId={ticket?.assigneeId ?? null}
             departmentId={getCustomerScope(references.customer).departmentId}
-            onSelect={user => changeFields({assigneeId: user?.id ?? null})}
+            onSelect={user =>
+              changeFields({
+                assigneeId: user?.id ?? null,
+                isAutoAssigned: false,
+              })
+            }
+            onSelectAutomatic={() =>
+              changeFields({assigneeId: null, isAutoAssigned: true})
+            }
             onClose={close}
           />
         )}

@@ -10,6 +10,7 @@ import {Chip, PendingSyncChip} from '@app/components/chip';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
 import {Touchable} from '@app/components/touchable';
+import {SlaPanel} from '@app/features/sla';
 import {useWorkflow} from '@app/features/workflow';
 import {useTheme} from '@app/theme';
 import {PRIORITY_APPEARANCES} from '../../appearance';
@@ -25,7 +26,7 @@ export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useNavigation();
-  const {updateTicket} = useTicketCommands();
+  const {updateTicket, dispatchTicket} = useTicketCommands();
   const status = useWorkflow().rows.find(({id}) => id === ticket.statusId);
   const [openSheet, setOpenSheet] = useState<
     'status' | 'priority' | 'assignee' | null
@@ -102,6 +103,7 @@ export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
             <Avatar name={ticket.assigneeName} size={32} />
           </Touchable>
         </Row>
+        <SlaPanel ticket={ticket} />
       </Card>
       <TicketActions
         ticket={ticket}
@@ -129,6 +131,9 @@ export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
               {assigneeId: assignee?.id ?? null},
               {assignee},
             )
+          }
+          onSelectAutomatic={() =>
+            void dispatchTicket(ticket, ticket.assigneeId)
           }
           onClose={closeSheet}
         />

@@ -1,0 +1,4 @@
+export * from './availability';
+export * from './dispatchDecision';
+export * from './planDispatch';
+export * from './scoreCandidates';

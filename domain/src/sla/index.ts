@@ -1,0 +1,4 @@
+export * from './slaPolicy';
+export * from './slaState';
+export * from './slaTransitions';
+export * from './ticketSla';

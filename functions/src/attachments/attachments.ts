@@ -11,8 +11,8 @@ import type {RecordTransaction} from '../records/RecordTransaction';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
 import {appendChunk, completeUpload, createChunk} from './uploads';
 
-/** 4 MiB, well below Firestore's 10 MiB per transaction. */
-const CHUNKS_PER_TRANSACTION = 8;
+/** 3 MiB: below Firestore's 10 MiB per transaction, and gRPC's default of 4 MiB per message. */
+const CHUNKS_PER_TRANSACTION = 6;
 
 /** The thread entry that an attachment belongs to. */
 export type AttachmentParent = Pick<

@@ -135,14 +135,19 @@ export async function* fetchInboxDelta(
         .slice(index, index + CONCURRENT_DOWNLOAD_COUNT)
         .map(message => downloadMail(client, userPath, message)),
     );
-    mails.push(...downloads.filter(mail => mail !== null));
-    const batchBytes = mails.reduce((total, {size}) => total + size, 0);
-    if (
-      mails.length + CONCURRENT_DOWNLOAD_COUNT > MAX_BATCH_MAIL_COUNT ||
-      batchBytes >= MAX_BATCH_BYTES
-    ) {
-      yield {mails, cursor: range.cursor};
-      mails = [];
+    for (const mail of downloads.filter(download => download !== null)) {
+      const batchBytes = mails.reduce(
+        (total, {size}) => total + size,
+        mail.size,
+      );
+      if (
+        mails.length === MAX_BATCH_MAIL_COUNT ||
+        (mails.length > 0 && batchBytes > MAX_BATCH_BYTES)
+      ) {
+        yield {mails, cursor: range.cursor};
+        mails = [];
+      }
+      mails.push(mail);
     }
   }
   yield {mails, cursor: {deltaLink}};

@@ -6,11 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@app/components/empty-state';
 import {IconButton} from '@app/components/icon-button';
 import {ListRow, RowGroup} from '@app/components/list-row';
+import {ForbiddenScreen} from '@app/components/load-state/ForbiddenScreen';
 import {PagedList} from '@app/components/paged-list';
 import {Screen} from '@app/components/screen';
+import {usePermission} from '@app/providers/AccountContext';
 import {useRecords} from '@app/sync';
 import {CannedReplySheet} from '../components/canned-reply-sheet';
 import {CANNED_REPLIES_QUERY} from '../queries';
+import {styles} from './styles';
 
 export function CannedRepliesScreen(): ReactElement {
   const {t} = useTranslation();
@@ -18,6 +21,8 @@ export function CannedRepliesScreen(): ReactElement {
   const [edit, setEdit] = useState<{cannedReply: CannedReply | null} | null>(
     null,
   );
+  const canManage = usePermission('manageCannedReplies');
+  if (!canManage) return <ForbiddenScreen title={t('mail.cannedReplies')} />;
   const addAction = {
     icon: Plus,
     label: t('mail.newCannedReply'),
@@ -29,6 +34,7 @@ export function CannedRepliesScreen(): ReactElement {
       actions={<IconButton {...addAction} />}>
       <PagedList
         list={cannedReplies}
+        contentStyle={styles.list}
         renderRow={cannedReply => (
           <RowGroup>
             <ListRow

@@ -10,16 +10,18 @@ import {EmptyState} from '@app/components/empty-state';
 import {IconButton} from '@app/components/icon-button';
 import {IconTile} from '@app/components/icon-tile';
 import {ListRow} from '@app/components/list-row';
+import {ForbiddenScreen} from '@app/components/load-state/ForbiddenScreen';
 import {PagedList} from '@app/components/paged-list';
 import {Screen} from '@app/components/screen';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
 import {useToggle} from '@app/hooks/useToggle';
 import type {ScreenProps} from '@app/navigation/routes';
+import {usePermission} from '@app/providers/AccountContext';
 import {useRecords} from '@app/sync';
 import {MailboxStatus} from '../components/mailbox-status';
 import type {Provider} from '../mailboxForm';
 import {MAILBOXES_QUERY} from '../queries';
-import {styles} from './Mailboxes.styles';
+import {styles} from './styles';
 
 const PROVIDERS: Provider[] = ['graph', 'imap'];
 
@@ -37,6 +39,8 @@ export function MailboxesScreen({
   const {t} = useTranslation();
   const mailboxes = useRecords(MAILBOXES_QUERY);
   const providerChoice = useToggle();
+  const canManage = usePermission('manageMailboxes');
+  if (!canManage) return <ForbiddenScreen title={t('mail.mailboxes')} />;
   const addAction = {
     icon: Plus,
     label: t('mail.connect'),
@@ -46,7 +50,7 @@ export function MailboxesScreen({
   function renderMailbox(mailbox: Mailbox): ReactElement {
     const {provider} = mailbox.connection;
     return (
-      <Card style={styles.card}>
+      <Card style={styles.mailboxCard}>
         <ListRow
           title={mailbox.email}
           subtitle={t(`mail.providers.${provider}`)}
@@ -64,6 +68,7 @@ export function MailboxesScreen({
     <Screen title={t('mail.mailboxes')} actions={<IconButton {...addAction} />}>
       <PagedList
         list={mailboxes}
+        contentStyle={styles.list}
         renderRow={renderMailbox}
         empty={
           <EmptyState

@@ -4,7 +4,7 @@ import {
   type Recipients,
   type Ticket,
 } from '@servitakt/domain';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {MAILBOXES_QUERY} from '@app/features/mail';
 import {useDraft, useRecord, useRecords} from '@app/sync';
 import {buildThreadQuery} from '../queries';
@@ -61,6 +61,8 @@ export function useComposer(ticket: Ticket): ComposerState {
   const [draftJson, setDraftJson] = useDraft(`message:${ticket.id}`);
   /** The mode and recipients that the user chose while the draft has no content to store. */
   const [emptyDraft, setEmptyDraft] = useState<MessageDraft>();
+  /** Picked files can arrive after the user has typed on. */
+  const latestDraft = useRef<MessageDraft>(undefined);
   const defaultMode =
     defaults.hasMailbox && defaults.recipients ? 'reply' : 'note';
   const draft: MessageDraft = draftJson
@@ -74,7 +76,8 @@ export function useComposer(ticket: Ticket): ComposerState {
   const recipients = draft.recipients ?? defaults.recipients;
 
   function changeDraft(changes: Partial<MessageDraft>): void {
-    const nextDraft = {...draft, ...changes};
+    const nextDraft = {...(latestDraft.current ?? draft), ...changes};
+    latestDraft.current = nextDraft;
     setEmptyDraft(nextDraft);
     setDraftJson(hasContent(nextDraft) ? JSON.stringify(nextDraft) : '');
   }

@@ -9,11 +9,13 @@ import {DateField} from '@app/components/date-sheet/DateField';
 import {TextField} from '@app/components/field/TextField';
 import {FormScreen} from '@app/components/form-screen';
 import {RowGroup} from '@app/components/list-row';
+import {ForbiddenScreen} from '@app/components/load-state/ForbiddenScreen';
 import {Section} from '@app/components/section';
 import {SwitchRow} from '@app/components/switch-row';
 import {showToast} from '@app/components/toast-host/showToast';
 import {useNow} from '@app/hooks/useNow';
 import {useSchemaForm} from '@app/hooks/useSchemaForm';
+import {usePermission} from '@app/providers/AccountContext';
 import {useDependencies} from '@app/providers/DependenciesContext';
 import {useOnlineCommand} from '@app/sync';
 import {useMailboxTest} from '../../hooks/useMailboxTest';
@@ -47,6 +49,8 @@ export function MailboxForm({mailbox, provider, footer}: Props): ReactElement {
     getMailboxInput(mailbox, provider, now),
   );
   const {control} = form;
+  const canManage = usePermission('manageMailboxes');
+  if (!canManage) return <ForbiddenScreen title={t('mail.mailbox')} />;
 
   async function saveMailbox(values: MailboxValues): Promise<boolean> {
     const isSaved = mailbox

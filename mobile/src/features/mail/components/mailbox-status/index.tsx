@@ -19,16 +19,24 @@ const APPEARANCE = {
 } as const;
 
 /** The last successful poll, and the cause if the latest one failed. */
-export function MailboxStatus({
-  mailbox,
-}: {
-  mailbox: Mailbox;
-}): ReactElement | null {
+export function MailboxStatus({mailbox}: {mailbox: Mailbox}): ReactElement {
   const {t} = useTranslation();
   const {formatTimestamp} = useFormat();
   const now = useNow();
-  const state = useRecord('mailboxStates', mailbox.id).record;
-  if (!state) return null;
+  const {record: state, status: loadStatus} = useRecord(
+    'mailboxStates',
+    mailbox.id,
+  );
+  if (!state)
+    return (
+      <Row>
+        <Chip
+          label={t(
+            loadStatus === 'loading' ? 'common.loading' : 'records.unavailable',
+          )}
+        />
+      </Row>
+    );
   const {lastError, lastSuccessAt} = state;
   const statusWithoutError = lastSuccessAt === null ? 'waiting' : 'connected';
   const status = lastError ? 'failing' : statusWithoutError;

@@ -1,4 +1,0 @@
-import {StyleSheet} from 'react-native';
-import {space} from '@app/theme';
-
-export const styles = StyleSheet.create({card: {paddingTop: space.xxs}});

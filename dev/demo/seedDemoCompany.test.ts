@@ -1,4 +1,4 @@
-import {getCollectionPath, type Ticket} from '@servitakt/domain';
+import {getClockState, getCollectionPath, type Ticket} from '@servitakt/domain';
 import {decodeRecord} from '@servitakt/functions/src/records/firestoreQuery';
 import {createDevDependencies} from '../functions/createDevDependencies';
 import {seedDemoCompany, type DemoCompany} from './seedDemoCompany';
@@ -40,5 +40,21 @@ test('the first technician has six open tickets', () => {
 test('no ticket was changed in the future', () => {
   expect(Math.max(...tickets.map(({updatedAt}) => updatedAt))).toBeLessThan(
     Date.now(),
+  );
+});
+
+test('the open tickets include some on time, at risk and paused', () => {
+  const states = tickets.map(({sla}) =>
+    getClockState(sla!, 'resolution', Date.now()),
+  );
+
+  expect(states).toEqual(
+    expect.arrayContaining(['onTrack', 'atRisk', 'paused']),
+  );
+});
+
+test('the newest ticket was dispatched by skill', () => {
+  expect(tickets.at(-1)?.assigneeName).toBe(
+    company.logins.secondTechnician.name,
   );
 });

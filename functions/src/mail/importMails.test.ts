@@ -26,6 +26,9 @@ let mailbox: ConnectedMailbox;
 beforeEach(async () => {
   tenant = await TestTenant.create();
   mailbox = await connectMailbox(tenant);
+  await tenant.runCommand('setIncomingDispatch', {
+    dispatchesIncomingTickets: false,
+  });
 });
 
 function receiveMail(fields: MailFields = {}) {

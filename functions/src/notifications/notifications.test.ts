@@ -166,6 +166,9 @@ test('a notification follows its customer to another department', async () => {
 });
 
 test("a customer's imported reply notifies the assignee", async () => {
+  await tenant.runCommand('setIncomingDispatch', {
+    dispatchesIncomingTickets: false,
+  });
   const mailbox = await connectMailbox(tenant);
   const mail = {from: 'Anna Berger <anna@kunde.example>', text: 'Jammed'};
   await mailbox.receive({

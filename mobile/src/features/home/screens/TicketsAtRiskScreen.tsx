@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@app/components/empty-state';
 import {Screen} from '@app/components/screen';
+import {Text} from '@app/components/text';
 import {TicketList} from '@app/features/tickets';
 import {useTicketsAtRisk} from '../hooks/useTicketsAtRisk';
 
@@ -12,6 +13,11 @@ export function TicketsAtRiskScreen(): ReactElement {
     <Screen title={t('sla.atRisk')}>
       <TicketList
         tickets={useTicketsAtRisk()}
+        header={
+          <Text variant="caption" color="secondaryText">
+            {t('sla.atRiskHint')}
+          </Text>
+        }
         empty={
           <EmptyState
             icon={ShieldCheck}

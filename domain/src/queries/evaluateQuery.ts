@@ -15,6 +15,11 @@ function matchesFilter(record: object, filter: Filter): boolean {
       return filter.value.includes(value);
     case 'array-contains':
       return Array.isArray(value) && value.includes(filter.value);
+    case 'array-contains-any':
+      return (
+        Array.isArray(value) &&
+        value.some(element => filter.value.includes(element))
+      );
     case '>=':
       return value !== null && (value as Comparable) >= filter.value;
     case '<':

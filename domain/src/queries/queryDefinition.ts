@@ -42,7 +42,11 @@ export function defineQuery<
 export type Filter =
   | {field: string; operator: '==' | 'array-contains'; value: unknown}
   | {field: string; operator: '>=' | '<'; value: number | string}
-  | {field: string; operator: 'in'; value: readonly unknown[]};
+  | {
+      field: string;
+      operator: 'in' | 'array-contains-any';
+      value: readonly unknown[];
+    };
 
 /** A query as plain data. The app, its cache and the server all evaluate this form. */
 export interface RecordQuery<Name extends CollectionName = CollectionName> {

@@ -11,7 +11,7 @@ import {
 import DataLoader from 'dataloader';
 import type {RecordTransaction} from '../records/RecordTransaction';
 
-/** Firestore's limit for the values of an `in` filter. */
+/** Firestore's limit for the values of an `in` or `array-contains-any` filter. */
 const MAX_IN_VALUE_COUNT = 30;
 
 /** Looks up what a tenant knows about mail addresses, once per address and transaction. */
@@ -30,8 +30,24 @@ export class SenderDirectory {
   );
 
   private readonly customerByDomain = new DataLoader<string, Customer | null>(
-    domains =>
-      Promise.all(domains.map(domain => this.readDomainCustomer(domain))),
+    async domains => {
+      const customers = await this.records.listAll({
+        ...buildQuery(customerQueries.customersByMailDomain),
+        filters: [
+          {
+            field: 'mailDomains',
+            operator: 'array-contains-any',
+            value: domains,
+          },
+        ],
+      });
+      return domains.map(
+        domain =>
+          customers.find(({mailDomains}) => mailDomains.includes(domain)) ??
+          null,
+      );
+    },
+    {maxBatchSize: MAX_IN_VALUE_COUNT},
   );
 
   private readonly isStaffByAddress = new DataLoader<string, boolean>(
@@ -82,16 +98,6 @@ export class SenderDirectory {
       this.contactsByAddress.load(address),
       this.customerByDomain.load(getMailDomain(address)),
     ]);
-  }
-
-  private async readDomainCustomer(domain: string): Promise<Customer | null> {
-    const [customer] = await this.records.listPage(
-      buildQuery(customerQueries.customersByMailDomain, {
-        contains: domain,
-        pageSize: 1,
-      }),
-    );
-    return customer ?? null;
   }
 
   private async readIsStaff(email: string): Promise<boolean> {

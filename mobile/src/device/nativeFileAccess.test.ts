@@ -31,7 +31,7 @@ async function takePhoto(width: number, height: number) {
     release: jest.fn(),
     renderAsync: () => Promise.resolve({saveAsync, release: jest.fn()}),
   };
-  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+  jest.mocked(ImageManipulator).manipulate.mockReturnValue(context as never);
   jest.mocked(launchCameraAsync).mockResolvedValue({
     canceled: false,
     assets: [{uri: 'file:///photo.heic', width, height}],

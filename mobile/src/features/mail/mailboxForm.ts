@@ -71,9 +71,7 @@ export function buildMailboxFormSchema(
     });
 }
 
-export function getBlankConnection(
-  provider: Provider,
-): MailboxInput['connection'] {
+function getBlankConnection(provider: Provider): MailboxInput['connection'] {
   if (provider === 'graph') return {provider, directoryId: '', clientId: ''};
   return {
     provider,

@@ -143,6 +143,9 @@ test('a changed UIDVALIDITY rescans the inbox', async () => {
 });
 
 test('mail from before the first import day is skipped', async () => {
+  await tenant.runCommand('setIncomingDispatch', {
+    dispatchesIncomingTickets: false,
+  });
   const mailbox = await connectMailbox(tenant);
   const {importFromAt} = await tenant.getRecord('mailboxes', mailbox.id);
   for (const receivedAt of [

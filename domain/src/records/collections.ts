@@ -4,6 +4,7 @@ import {auditCollections} from '../audit/auditEntry';
 import {categoryCollections} from '../categories/category';
 import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
+import {dispatchCollections} from '../dispatch/workload';
 import {historyCollections} from '../history/customerEvent';
 import {jobCollections} from '../jobs/longJob';
 import {mailCollections} from '../mail/collections';
@@ -21,6 +22,7 @@ const collections = {
   ...categoryCollections,
   ...commandCollections,
   ...customerCollections,
+  ...dispatchCollections,
   ...historyCollections,
   ...jobCollections,
   ...mailCollections,

@@ -36,12 +36,6 @@ export const ticketQueries = {
       {field: 'createdAt', direction: 'asc'},
     ],
   }),
-  workload: defineQuery({
-    collection: 'tickets',
-    equalityFields: ['isClosed', 'assigneeId'],
-    sumField: 'estimatedMinutes',
-    orderBy: [],
-  }),
   ticketsByNumber: defineQuery({
     collection: 'tickets',
     equalityFields: ['number'],

@@ -7,7 +7,7 @@ import {
 import {TestTenant} from '@servitakt/dev/testing/TestTenant';
 import {createTicket, moveTicket} from '@servitakt/dev/testing/ticketFactories';
 import {updateUser} from '@servitakt/dev/testing/userFactories';
-import type {User} from '@servitakt/domain';
+import {buildFieldUpdate, type User} from '@servitakt/domain';
 import {applyPlan} from '../plans/applyPlan';
 
 jest.mock('firebase-functions/logger');
@@ -110,6 +110,24 @@ describe('a new ticket set to automatic', () => {
 
     expect((await createAutoTicket()).assigneeId).toBeNull();
   });
+});
+
+test('workloads follow a reassignment and a new estimate', async () => {
+  const ticket = await createTicket(tenant, {assigneeId: anna.id});
+
+  await tenant.runCommand(
+    'updateTicket',
+    buildFieldUpdate(ticket, {assigneeId: ben.id, estimatedMinutes: 90}),
+  );
+
+  expect(
+    await Promise.all(
+      [anna, ben].map(({id}) => tenant.getRecord('workloads', id)),
+    ),
+  ).toMatchObject([
+    {openMinutes: 0, openTicketCount: 0},
+    {openMinutes: 90, openTicketCount: 1},
+  ]);
 });
 
 describe('mail tickets', () => {

@@ -8,9 +8,6 @@ import type {RecordTransaction} from '../records/RecordTransaction';
 import {recordHistory} from '../tickets/recordHistory';
 import {readTeam} from './readTeam';
 
-/** Further tickets of one batch notify their recipient in the app only. */
-const MAX_ALERT_MAILS_PER_BATCH = 3;
-
 /**
  * Assigns each ticket to its best candidate and stores the decision in its history.
  * If nobody is eligible, the ticket stays as it is and the dispatchers are notified.
@@ -37,10 +34,8 @@ export async function dispatchTickets(
 
   for (const [index, {ticket, decision}] of plan.entries()) {
     const [assignee] = decision.candidates;
-    const earlierCount = assigneeIds
-      .slice(0, index)
-      .filter(id => id === assignee?.userId).length;
-    const options = {isBulk: earlierCount >= MAX_ALERT_MAILS_PER_BATCH};
+    // Only a recipient's first ticket of the batch is also announced by mail.
+    const options = {isBulk: assigneeIds.indexOf(assignee?.userId) < index};
     const updated = records.update('tickets', ticket, {
       assigneeId: assignee?.userId,
       assigneeName: assignee?.name,

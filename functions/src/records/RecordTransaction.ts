@@ -13,7 +13,6 @@ import {
 } from '@servitakt/domain';
 import DataLoader from 'dataloader';
 import {
-  AggregateField,
   FieldPath,
   type DocumentSnapshot,
   type Firestore,
@@ -21,6 +20,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {selectPrimaryChanges} from '../audit/selectPrimaryChanges';
+import {writeWorkloads} from '../dispatch/writeWorkloads';
 import {
   buildAuditEntry,
   type Actor,
@@ -29,8 +29,11 @@ import {
 import {buildFirestoreQuery, decodeRecord} from './firestoreQuery';
 import type {NumberAllocator} from './NumberAllocator';
 
-/** Audit entries are append-only, and counters change through `allocateNumber`. */
-type WritableCollection = Exclude<CollectionName, 'auditEntries' | 'counters'>;
+/** Audit entries are append-only, counters change through `allocateNumber`, and workloads follow the tickets. */
+type WritableCollection = Exclude<
+  CollectionName,
+  'auditEntries' | 'counters' | 'workloads'
+>;
 
 interface TransactionSetup {
   firestore: Firestore;
@@ -115,19 +118,19 @@ export class RecordTransaction {
     );
   }
 
-  /** Returns the count and the total of `query.sumField`. It takes no locks, so the result may be stale at the commit. */
-  async readTotals(query: RecordQuery): Promise<{count: number; sum: number}> {
-    if (!query.sumField)
-      throw new Error(
-        `readTotals needs sumField in the query of ${query.collection}`,
-      );
-    const snapshot = await this.translateQuery({...query, orderBy: []})
-      .aggregate({
-        count: AggregateField.count(),
-        sum: AggregateField.sum(query.sumField),
-      })
-      .get();
-    return snapshot.data();
+  /** Returns those of `ids` that exist. It takes no locks, so they may be stale at the commit. */
+  async readUnlocked<Name extends CollectionName>(
+    collection: Name,
+    ids: readonly string[],
+  ): Promise<RecordOf<Name>[]> {
+    if (ids.length === 0) return [];
+    const {firestore} = this.setup;
+    const snapshots = await firestore.getAll(
+      ...ids.map(id => firestore.doc(this.getPath(collection, id))),
+    );
+    return snapshots
+      .filter(({exists}) => exists)
+      .map(snapshot => decodeRecord<Name>(snapshot));
   }
 
   /** Returns ascending ids. The records of one transaction share `createdAt`, and Firestore breaks that tie by id. */
@@ -206,6 +209,7 @@ export class RecordTransaction {
       ({before, after}) => before ?? after,
     );
     for (const change of changes) this.writeChange(change);
+    writeWorkloads(this.setup, changes);
 
     const auditedChanges = changes.filter(
       ({collection}) => !collectionDefinitions[collection].isUnaudited,

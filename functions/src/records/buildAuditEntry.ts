@@ -17,6 +17,9 @@ const UNAUDITED_FIELDS = [
   'searchTokens',
   'sortName',
   'priorityRank',
+  'slaRiskAt',
+  'slaAlertAt',
+  'events',
 ];
 
 const LABEL_FIELDS = ['title', 'name', 'subject', 'email'];

@@ -5,6 +5,7 @@ import {authRows} from './auth';
 import {backgroundRows} from './background';
 import {commandRows} from './commands';
 import {customerRows} from './customers';
+import {dispatchRows} from './dispatch';
 import {mailRows} from './mail';
 import {notificationRows} from './notifications';
 import {organisationRows} from './organisation';
@@ -19,6 +20,7 @@ export const rowsByCollection: Rows = {
   ...backgroundRows,
   ...commandRows,
   ...customerRows,
+  ...dispatchRows,
   ...mailRows,
   ...notificationRows,
   ...organisationRows,

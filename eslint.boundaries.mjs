@@ -5,8 +5,9 @@ const FEATURE_LAYERS = [
   ['auth', 'plans', 'records', 'attachments'],
   ['mail', 'organisation', 'notifications'],
   ['customers', 'sync', 'audit', 'company', 'workflow', 'sla', 'dispatch'],
+  ['triage', 'tasks'],
   ['tickets'],
-  ['calendar', 'time', 'customer-detail', 'search', 'settings'],
+  ['calendar', 'time', 'customer-detail', 'recurring', 'search', 'settings'],
   ['home', 'more'],
 ];
 

@@ -97,6 +97,56 @@ service cloud.firestore {
         allow list: if canListScoped();
       }
 
+      match /tasks/{taskId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /checklistItems/{itemId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /recurringTickets/{templateId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      // Saved filters are in every plan and stay writable while read-only.
+      match /savedFilters/{filterId} {
+        function isIdOrNull(value) {
+          return value == null || (value is string && value.size() <= 128);
+        }
+
+        function isValidFilter(criteria) {
+          return criteria.keys().hasOnly(['isClosed', 'statusId', 'priority', 'assigneeId', 'customerId', 'hasFollowUp', 'isSpam'])
+            && criteria.get('isClosed', false) is bool
+            && criteria.get('hasFollowUp', false) is bool
+            && criteria.get('isSpam', false) is bool
+            && criteria.get('priority', 'low') in ['low', 'normal', 'high', 'critical']
+            && isIdOrNull(criteria.get('statusId', null))
+            && isIdOrNull(criteria.get('assigneeId', null))
+            && isIdOrNull(criteria.get('customerId', null));
+        }
+
+        function isValid(data) {
+          return data.keys().hasOnly(['id', 'tenantId', 'ownerId', 'createdAt', 'updatedAt', 'name', 'filter', 'isDeleted'])
+            && data.id == filterId
+            && data.tenantId == tenantId
+            && data.createdAt is timestamp
+            && data.updatedAt is timestamp
+            && data.name is string
+            && data.name.size() > 0
+            && data.name.size() <= 40
+            && data.isDeleted is bool
+            && isValidFilter(data.filter);
+        }
+
+        allow read: if isOwner(resource.data);
+        allow create: if isOwner(request.resource.data) && isValid(request.resource.data);
+        allow update: if isOwner(resource.data) && isOwner(request.resource.data) && isValid(request.resource.data);
+      }
+
       match /attachments/{attachmentId} {
         allow get: if canGetScoped();
         allow list: if canListScoped();
@@ -163,7 +213,7 @@ service cloud.firestore {
       match /notificationSettings/{userId} {
         function isChoiceMap(choices) {
           return choices.keys().hasOnly([
-              'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded',
+              'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded', 'followUpDue',
               'slaBreached', 'dispatchFailed', 'trialEnding', 'trialEnded'
             ])
             && choices.values().hasOnly([true, false]);

@@ -13,6 +13,7 @@ import {markOlderNotificationsRead} from './notifications';
 import {completeMailSetup, seedReplyTexts} from './mail';
 import {seedSlaPolicy} from './serviceLevels';
 import {seedTickets} from './tickets';
+import {seedTriage} from './triage';
 
 export interface DemoCompany {
   tenantId: string;
@@ -40,6 +41,7 @@ export async function seedDemoCompany(
   const mailbox = await connectMailbox(tenant, {address: mailboxAddress});
   await seedReplyTexts(tenant, staff);
   await seedTickets({tenant, clock, staff, mailbox, ...customers});
+  await seedTriage(tenant, staff);
   await seedInvitation(tenant, addressSuffix);
   await markOlderNotificationsRead(tenant);
   await completeMailSetup(tenant, mailbox);

@@ -12,6 +12,8 @@ const INTERVAL_MS_BY_JOB: Record<JobName, number> = {
   deliverDueTicketMails: 30_000,
   deleteExpiredUploads: 3_600_000,
   notifySlaBreaches: 15_000,
+  notifyFollowUps: 30_000,
+  createRecurringTickets: 30_000,
   pollMailboxes: 2000,
 };
 

@@ -46,7 +46,8 @@ test('detail and form', async ({app, page}) => {
   await app.tapButton(t('tickets.assign'));
   await captureScreen(app, 'ticket-assignee-sheet');
   await page.keyboard.press('Escape');
-  await app.tapButton(t('tickets.edit'));
+  await app.tapButton(t('triage.menu'));
+  await app.tapRow(t('tickets.edit'));
   await captureScreen(app, 'ticket-edit');
 
   await app.open('/tickets/new');

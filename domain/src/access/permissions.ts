@@ -21,6 +21,7 @@ const rolesByPermission = {
   readOrganisation: STAFF,
   workTickets: STAFF,
   assignTickets: DISPATCHERS,
+  manageRecurringTickets: DISPATCHERS,
   readCustomers: STAFF,
   addContacts: STAFF,
   manageCustomers: MANAGERS,

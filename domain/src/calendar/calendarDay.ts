@@ -45,3 +45,8 @@ export function getInstantOfDay(day: CalendarDay, minuteOfDay: number): number {
     .tz(TIME_ZONE, true)
     .valueOf();
 }
+
+/** Returns 07:00 on `day`, when reminders and recurring tickets of that day are due. */
+export function getMorningInstant(day: CalendarDay): number {
+  return getInstantOfDay(day, 7 * 60);
+}

@@ -8,8 +8,11 @@ import {mailCommands} from '../mail/commands';
 import {planCommands} from '../plans/commands';
 import {organisationCommands} from '../organisation/commands';
 import {idSchema, instantSchema} from '../records/fields';
+import {recurringCommands} from '../recurring/commands';
 import {slaCommands} from '../sla/commands';
+import {taskCommands} from '../tasks/commands';
 import {ticketCommands} from '../tickets/commands';
+import {triageCommands} from '../triage/commands';
 import {workflowCommands} from '../workflow/commands';
 import type {CommandDefinition} from './commandDefinition';
 import {FailureError} from './failure';
@@ -27,7 +30,10 @@ const commands = {
   ...planCommands,
   ...organisationCommands,
   ...slaCommands,
+  ...recurringCommands,
+  ...taskCommands,
   ...ticketCommands,
+  ...triageCommands,
   ...workflowCommands,
 };
 

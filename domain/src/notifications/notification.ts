@@ -28,6 +28,7 @@ const notificationContentSchema = z.discriminatedUnion('kind', [
     authorName: z.string(),
   }),
   z.object({kind: z.literal('mailBounced'), ...ticketLabelShape}),
+  z.object({kind: z.literal('followUpDue'), ...ticketLabelShape}),
   z.object({
     kind: z.literal('noteAdded'),
     ...ticketLabelShape,
@@ -66,6 +67,7 @@ export function getNotificationPath({
     case 'ticketAssigned':
     case 'customerReplied':
     case 'mailBounced':
+    case 'followUpDue':
     case 'noteAdded':
     case 'slaBreached':
     case 'dispatchFailed':

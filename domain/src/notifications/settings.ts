@@ -17,6 +17,7 @@ const kindDefinitions: Record<NotificationKind, KindDefinition> = {
   ticketAssigned: {permission: 'workTickets', isMailedByDefault: true},
   customerReplied: {permission: 'workTickets', isMailedByDefault: false},
   mailBounced: {permission: 'workTickets', isMailedByDefault: false},
+  followUpDue: {permission: 'workTickets', isMailedByDefault: true},
   noteAdded: {permission: 'workTickets', isMailedByDefault: false},
   slaBreached: {permission: 'workTickets', isMailedByDefault: true},
   dispatchFailed: {permission: 'assignTickets', isMailedByDefault: true},

@@ -8,7 +8,10 @@ import {notificationQueries} from '../notifications/queries';
 import {organisationQueries} from '../organisation/queries';
 import {outboxQueries} from '../outbox/queries';
 import {planQueries} from '../plans/queries';
+import {recurringQueries} from '../recurring/queries';
+import {taskQueries} from '../tasks/queries';
 import {ticketQueries} from '../tickets/queries';
+import {triageQueries} from '../triage/queries';
 import {workflowQueries} from '../workflow/queries';
 import type {QueryDefinition} from './queryDefinition';
 
@@ -24,6 +27,9 @@ export const queryCatalog: QueryDefinition[] = [
   organisationQueries,
   outboxQueries,
   planQueries,
+  recurringQueries,
+  taskQueries,
   ticketQueries,
+  triageQueries,
   workflowQueries,
 ].flatMap(queries => Object.values<QueryDefinition>(queries));

@@ -11,8 +11,11 @@ import {mailCollections} from '../mail/collections';
 import {notificationCollections} from '../notifications/collections';
 import {organisationCollections} from '../organisation/collections';
 import {outboxCollections} from '../outbox/outboxMail';
+import {recurringCollections} from '../recurring/recurringTicket';
+import {taskCollections} from '../tasks/task';
 import {tenantCollections} from '../tenants/collections';
 import {ticketCollections} from '../tickets/collections';
+import {triageCollections} from '../triage/collections';
 import {workflowCollections} from '../workflow/workflowStatus';
 import type {CollectionDefinition} from './collectionDefinition';
 
@@ -30,7 +33,10 @@ const collections = {
   ...organisationCollections,
   ...outboxCollections,
   ...tenantCollections,
+  ...recurringCollections,
+  ...taskCollections,
   ...ticketCollections,
+  ...triageCollections,
   ...workflowCollections,
 };
 

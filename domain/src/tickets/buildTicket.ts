@@ -13,6 +13,7 @@ import {
   type SlaContext,
 } from '../sla/slaTransitions';
 import type {SlaFields} from '../sla/ticketSla';
+import {INITIAL_TRIAGE_FIELDS, type TriageFields} from '../triage/triageFields';
 import type {WorkflowStatus} from '../workflow/workflowStatus';
 import {prioritySchema, type Ticket, type TicketFields} from './ticket';
 
@@ -55,7 +56,12 @@ export function getTicketReferences(ticket: Draft<Ticket>): TicketReferences {
 
 type EditedTicket = Omit<
   Draft<Ticket>,
-  'id' | 'number' | 'source' | 'requesterEmail' | keyof StatusFields
+  | 'id'
+  | 'number'
+  | 'source'
+  | 'requesterEmail'
+  | keyof StatusFields
+  | keyof TriageFields
 >;
 
 /** Returns the editable fields together with everything that is derived from them. */
@@ -131,6 +137,7 @@ export function buildTicket(
     statusId: initialStatus.id,
     isClosed: false,
     closedAt: null,
+    ...INITIAL_TRIAGE_FIELDS,
     ...startSla(fields.priority, initialStatus, context),
     ...deriveTicketFields(fields, references),
   };

@@ -11,6 +11,8 @@ export const ticketQueries = {
       'priority',
       'assigneeId',
       'customerId',
+      'hasFollowUp',
+      'isSpam',
     ],
     orderBy: newestFirst,
   }),
@@ -22,7 +24,7 @@ export const ticketQueries = {
   }),
   ticketsByCreation: defineQuery({
     collection: 'tickets',
-    equalityFields: [],
+    equalityFields: ['isSpam'],
     hasRange: true,
     orderBy: newestFirst,
   }),

@@ -8,6 +8,7 @@ import {
   textSchema,
 } from '../records/fields';
 import {slaFieldsSchema} from '../sla/ticketSla';
+import {triageFieldsSchema} from '../triage/triageFields';
 
 export const DEFAULT_ESTIMATED_MINUTES = 60;
 
@@ -32,9 +33,10 @@ export const ticketSchema = recordSchema.extend({
   ...ticketFieldsSchema.shape,
   ...customerScopeSchema.shape,
   ...slaFieldsSchema.shape,
+  ...triageFieldsSchema.shape,
   /** Null while the creating command waits on the phone. */
   number: z.number().int().nullable(),
-  source: z.enum(['manual', 'mail', 'portal', 'call']),
+  source: z.enum(['manual', 'mail', 'portal', 'call', 'recurring']),
   /** The sender of the mail that created the ticket. */
   requesterEmail: z.string().nullable(),
   statusId: idSchema,

@@ -98,6 +98,21 @@ export type ReplyEntry = z.infer<typeof replyEntrySchema>;
 const ticketEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('acknowledged'), recipient: z.string()}),
   z.object({type: z.literal('created')}),
+  z.object({
+    type: z.literal('mergedInto'),
+    ticketNumber: z.number().nullable(),
+  }),
+  z.object({
+    type: z.literal('mergedFrom'),
+    ticketId: idSchema,
+    ticketNumber: z.number().nullable(),
+    ticketTitle: z.string(),
+  }),
+  z.object({type: z.literal('spamChanged'), isSpam: z.boolean()}),
+  z.object({
+    type: z.literal('followUpChanged'),
+    followUpDay: z.iso.date().nullable(),
+  }),
   z.object({type: z.literal('statusChanged'), statusName: z.string()}),
   z.object({
     type: z.literal('assigneeChanged'),

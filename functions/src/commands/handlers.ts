@@ -7,8 +7,11 @@ import {dispatchHandlers} from '../dispatch/handlers';
 import {mailHandlers} from '../mail/handlers';
 import {planHandlers} from '../plans/handlers';
 import {organisationHandlers} from '../organisation/handlers';
+import {recurringHandlers} from '../recurring/handlers';
 import {slaHandlers} from '../sla/handlers';
+import {taskHandlers} from '../tasks/handlers';
 import {ticketHandlers} from '../tickets/handlers';
+import {triageHandlers} from '../triage/handlers';
 import {workflowHandlers} from '../workflow/handlers';
 import type {CommandHandler} from './CommandContext';
 
@@ -22,6 +25,9 @@ export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
   ...planHandlers,
   ...organisationHandlers,
   ...slaHandlers,
+  ...recurringHandlers,
+  ...taskHandlers,
   ...ticketHandlers,
+  ...triageHandlers,
   ...workflowHandlers,
 };

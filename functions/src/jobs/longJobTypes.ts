@@ -10,11 +10,13 @@ import {
   refreshAssigneeNameSteps,
 } from '../organisation/assigneeJobs';
 import {refreshTicketScopeSteps} from '../tickets/refreshTicketScope';
+import {moveMergedRecordsSteps} from '../triage/moveMergedRecords';
 import {refreshTicketStatusSteps} from '../workflow/refreshTicketStatus';
 import type {JobStep} from './jobStep';
 
 /** Stored jobs refer to these names and to the order of their steps. */
 export const stepsByJobType = {
+  moveMergedRecords: moveMergedRecordsSteps,
   refreshContactName: refreshContactNameSteps,
   refreshCustomerName: refreshCustomerNameSteps,
   refreshCustomerScope: refreshCustomerScopeSteps,

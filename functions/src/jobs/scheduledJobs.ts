@@ -4,8 +4,10 @@ import type {Dependencies} from '../dependencies';
 import {pollMailboxes} from '../mail/pollMailboxes';
 import {deliverDueMails} from '../outbox/outbox';
 import {expireTrials} from '../plans/expireTrials';
+import {createRecurringTickets} from '../recurring/createRecurringTickets';
 import {notifySlaBreaches} from '../sla/notifySlaBreaches';
 import {deliverDueTicketMails} from '../outbox/ticketMails';
+import {notifyFollowUps} from '../triage/followUps';
 
 interface ScheduledJob {
   /** `schedule` is in Europe/Berlin. */
@@ -35,6 +37,14 @@ export const scheduledJobs = {
   notifySlaBreaches: {
     options: {schedule: 'every 1 minutes'},
     run: notifySlaBreaches,
+  },
+  notifyFollowUps: {
+    options: {schedule: 'every 5 minutes'},
+    run: notifyFollowUps,
+  },
+  createRecurringTickets: {
+    options: {schedule: 'every 5 minutes', timeoutSeconds: 280},
+    run: createRecurringTickets,
   },
   pollMailboxes: {
     options: {schedule: 'every 1 minutes', timeoutSeconds: 120, memory: '2GiB'},

@@ -125,6 +125,8 @@ export class MailImporter {
       unverifiedSender: senderKind === 'unverified',
       isFromStaff: senderKind === 'staff',
     });
+    if (ticket.isSpam)
+      return {outcome: 'attached', ticketId: ticket.id, entryId};
     if (ticket.isClosed && senderKind === 'customer' && !mail.isAutomatic) {
       const status = getReopenedStatus(this.context.statuses, ticket.statusId);
       await applyTicketStatus(this.records, ticket, status);

@@ -11,6 +11,7 @@ import {
 import DataLoader from 'dataloader';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {RecordTransaction} from '../records/RecordTransaction';
+import {followMerges} from '../triage/followMerges';
 import type {IncomingMail} from './incomingMail';
 
 function hashMessageId(messageId: string): string {
@@ -46,7 +47,7 @@ export class ThreadIndex {
     return this.records.find('knownMails', hashMessageId(messageId));
   }
 
-  /** Returns the ticket that `mail` answers. A subject tag outranks the reply headers. */
+  /** Returns the ticket that `mail` answers, or its merge target. A subject tag outranks the reply headers. */
   async findTicket({
     subject,
     ancestorIds,
@@ -58,7 +59,8 @@ export class ThreadIndex {
       ...ancestorIds.map(async id => (await this.findKnownMail(id))?.ticketId),
     ]);
     const ticketId = ticketIds.find(Boolean);
-    return ticketId ? this.records.find('tickets', ticketId) : null;
+    const ticket = ticketId && (await this.records.find('tickets', ticketId));
+    return ticket ? followMerges(this.records, ticket) : null;
   }
 
   async isParticipant(ticketId: string, address: string): Promise<boolean> {

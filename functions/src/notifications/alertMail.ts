@@ -40,6 +40,8 @@ function buildHeadline(content: NotificationContent): Texts {
         de: `${content.authorName} hat geantwortet`,
         en: `${content.authorName} replied`,
       };
+    case 'followUpDue':
+      return {de: 'Wiedervorlage ist fällig', en: 'A follow-up is due'};
     case 'mailBounced':
       return {
         de: 'Eine E-Mail wurde nicht zugestellt',

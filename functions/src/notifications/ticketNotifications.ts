@@ -7,7 +7,7 @@ type TicketEvent =
   | {kind: 'ticketAssigned'; authorName: string | null}
   | {kind: 'customerReplied' | 'noteAdded'; authorName: string}
   | {kind: 'slaBreached'; clock: SlaClockName}
-  | {kind: 'mailBounced' | 'dispatchFailed'};
+  | {kind: 'mailBounced' | 'followUpDue' | 'dispatchFailed'};
 
 export function notifyOfTicket(
   records: RecordTransaction,

@@ -22,7 +22,7 @@ const UNAUDITED_FIELDS = [
   'events',
 ];
 
-const LABEL_FIELDS = ['title', 'name', 'subject', 'email'];
+const LABEL_FIELDS = ['title', 'name', 'subject', 'email', 'text'];
 
 export interface RecordChange {
   collection: CollectionName;

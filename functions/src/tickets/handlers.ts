@@ -1,5 +1,6 @@
 import {
   applyPriorityToSla,
+  assertInWorkflow,
   assertTransitionAllowed,
   buildNoteEntry,
   deriveTicketFields,
@@ -63,6 +64,7 @@ const changeTicketStatus: CommandHandler<'changeTicketStatus'> = async (
   const ticket = await context.getVisible('tickets', update.id);
   const {statusId} = context.mergeUpdate(ticket, update);
   if (!statusId) return;
+  assertInWorkflow(ticket);
   const [from, to] = await Promise.all([
     records.get('workflowStatuses', ticket.statusId),
     records.get('workflowStatuses', statusId),

@@ -3,6 +3,7 @@ import {ticketEventScopeStep} from '../history/eventSteps';
 import {refreshAttachmentScopeStep} from '../attachments/refreshAttachmentScope';
 import {defineJobStep} from '../jobs/jobStep';
 import {ticketNotificationsStep} from '../notifications/scopeSteps';
+import {refreshTaskScopeSteps} from '../tasks/refreshTaskScope';
 
 /** Copies a ticket's customer and department to the records that belong to it. */
 export const refreshTicketScopeSteps = [
@@ -16,4 +17,5 @@ export const refreshTicketScopeSteps = [
   ticketNotificationsStep,
   ticketEventScopeStep,
   refreshAttachmentScopeStep,
+  ...refreshTaskScopeSteps,
 ];

@@ -19,6 +19,11 @@ import {
   NotificationsScreen,
 } from '@app/features/notifications';
 import {PlanScreen} from '@app/features/plans';
+import {
+  RecurringCreateScreen,
+  RecurringEditScreen,
+  RecurringTicketsScreen,
+} from '@app/features/recurring';
 import {SearchScreen} from '@app/features/search';
 import {SlaSettingsScreen} from '@app/features/sla';
 import {
@@ -39,6 +44,7 @@ import {
 } from '@app/features/mail';
 import {ProfileScreen, SettingsScreen} from '@app/features/settings';
 import {SyncScreen} from '@app/features/sync';
+import {TaskScreen} from '@app/features/tasks';
 import {
   TicketCreateScreen,
   TicketDetailScreen,
@@ -78,6 +84,29 @@ export function AppNavigator(): ReactElement {
         component={TicketEditScreen}
         getId={getRouteId}
       />
+      <Stack.Screen name="Task" component={TaskScreen} getId={getRouteId} />
+      <Stack.Group
+        screenLayout={({children}) => (
+          <PermissionGate
+            permission="manageRecurringTickets"
+            titleKey="recurring.title">
+            {children}
+          </PermissionGate>
+        )}>
+        <Stack.Screen
+          name="RecurringTickets"
+          component={RecurringTicketsScreen}
+        />
+        <Stack.Screen
+          name="RecurringCreate"
+          component={RecurringCreateScreen}
+        />
+        <Stack.Screen
+          name="RecurringEdit"
+          component={RecurringEditScreen}
+          getId={getRouteId}
+        />
+      </Stack.Group>
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="TicketsAtRisk" component={TicketsAtRiskScreen} />
       <Stack.Screen name="CustomerCreate" component={CustomerCreateScreen} />

@@ -26,6 +26,10 @@ export type StackRoutes = {
   TicketDetail: {ticketId: string};
   TicketCreate: {customerId?: string; contactId?: string} | undefined;
   TicketEdit: {ticketId: string};
+  Task: {taskId: string};
+  RecurringTickets: undefined;
+  RecurringCreate: undefined;
+  RecurringEdit: {templateId: string};
   CustomerDetail: {customerId: string};
   Notifications: undefined;
   NotificationSettings: undefined;

@@ -12,6 +12,7 @@ export {useSubmit, type Prediction} from './hooks/useSubmit';
 export {formatCount, useTotals} from './hooks/useTotals';
 export {
   predictCreate,
+  predictDelete,
   predictUpdate,
   type PendingChange,
 } from './pendingChange';

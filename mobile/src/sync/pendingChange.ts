@@ -13,6 +13,7 @@ export interface PendingChange {
   record: RecordMetadata;
   /** Null if the record is created. */
   changedFields: object | null;
+  isDeleted?: boolean;
 }
 
 export function predictCreate<Name extends CollectionName>(
@@ -35,4 +36,11 @@ export function predictUpdate<Name extends CollectionName>(
 ): PendingChange {
   const changedFields = getChangedFields(record, values);
   return {collection, record: {...record, ...changedFields}, changedFields};
+}
+
+export function predictDelete<Name extends CollectionName>(
+  collection: Name,
+  record: RecordOf<Name> & RecordMetadata,
+): PendingChange {
+  return {collection, record, changedFields: {}, isDeleted: true};
 }

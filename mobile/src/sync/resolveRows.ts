@@ -34,9 +34,14 @@ export function applyPendingChanges(
 ): RecordMetadata[] {
   if (changes.length === 0) return rows;
   const rowsById = new Map(rows.map(row => [row.id, row]));
-  for (const {record, changedFields} of changes) {
+  for (const {record, changedFields, isDeleted} of changes) {
     const current = rowsById.get(record.id);
-    rowsById.set(record.id, current ? {...current, ...changedFields} : record);
+    if (isDeleted) rowsById.delete(record.id);
+    else
+      rowsById.set(
+        record.id,
+        current ? {...current, ...changedFields} : record,
+      );
   }
   return evaluateQuery(source, [...rowsById.values()]);
 }

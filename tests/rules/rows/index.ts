@@ -11,6 +11,7 @@ import {notificationRows} from './notifications';
 import {organisationRows} from './organisation';
 import {tenantRows} from './tenants';
 import {ticketRows} from './tickets';
+import {triageRows} from './triage';
 import {workflowRows} from './workflow';
 
 export const rowsByCollection: Rows = {
@@ -26,5 +27,6 @@ export const rowsByCollection: Rows = {
   ...organisationRows,
   ...tenantRows,
   ...ticketRows,
+  ...triageRows,
   ...workflowRows,
 };

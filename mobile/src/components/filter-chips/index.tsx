@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
@@ -8,6 +9,7 @@ import {useStyles} from './styles';
 
 interface Props {
   label: string;
+  icon?: LucideIcon;
   isSelected: boolean;
   hasMenu?: boolean;
   onPress: () => void;
@@ -15,6 +17,7 @@ interface Props {
 
 export function FilterChip({
   label,
+  icon: Icon,
   isSelected,
   hasMenu = false,
   onPress,
@@ -29,6 +32,7 @@ export function FilterChip({
       onPress={onPress}
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
+        {Icon && <Icon size={14} color={colors[color]} />}
         <Text
           variant="label"
           color={color}

@@ -9,6 +9,10 @@ export function getRecordRoute(entity: string, id: string): Route | null {
   switch (entity) {
     case 'tickets':
       return ['TicketDetail', {ticketId: id}];
+    case 'tasks':
+      return ['Task', {taskId: id}];
+    case 'recurringTickets':
+      return ['RecurringEdit', {templateId: id}];
     case 'customers':
       return ['CustomerDetail', {customerId: id}];
     case 'contacts':

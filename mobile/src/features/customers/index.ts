@@ -8,7 +8,12 @@ export {describeCustomer} from './describeCustomer';
 export {useContactCommands} from './hooks/useContactCommands';
 export {useCustomerCommands} from './hooks/useCustomerCommands';
 export {useCustomerSearch} from './hooks/useCustomerSearch';
-export {ALL_CUSTOMERS_QUERY, buildContactsQuery} from './queries';
+export {
+  ALL_CUSTOMERS_QUERY,
+  buildContactsQuery,
+  buildMailDomainQuery,
+  buildNameSuggestionQuery,
+} from './queries';
 export {ContactCreateScreen} from './screens/ContactCreateScreen';
 export {ContactEditScreen} from './screens/ContactEditScreen';
 export {CustomerCreateScreen} from './screens/CustomerCreateScreen';

@@ -1,11 +1,14 @@
 import {
   buildQuery,
   customerQueries,
+  parseSearchText,
   type Customer,
   type RecordQuery,
 } from '@servitakt/domain';
 
 export type CustomerFilter = Partial<Pick<Customer, 'type' | 'isArchived'>>;
+
+const MIN_SUGGESTION_TOKEN_LENGTH = 4;
 
 export const ACTIVE_CUSTOMER_FILTER: CustomerFilter = {isArchived: false};
 
@@ -27,6 +30,16 @@ export function buildMailDomainQuery(
   return buildQuery(customerQueries.customersByMailDomain, {
     contains: mailDomain,
   });
+}
+
+/** Finds a customer whose name contains the last word of the domain's name, such as `berger` in `kanzlei-berger.de`. */
+export function buildNameSuggestionQuery(
+  mailDomain: string,
+): RecordQuery<'customers'> | null {
+  const token = parseSearchText(mailDomain).at(-2);
+  return token && token.length >= MIN_SUGGESTION_TOKEN_LENGTH
+    ? {...buildCustomersQuery(ACTIVE_CUSTOMER_FILTER, token), pageSize: 1}
+    : null;
 }
 
 export function buildContactsQuery(

@@ -1,6 +1,7 @@
 import type {NotificationKind} from '@servitakt/domain';
 import type {LucideIcon} from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -17,6 +18,7 @@ export const KIND_APPEARANCE: Record<
   ticketAssigned: {icon: UserCheck, tone: 'info'},
   customerReplied: {icon: Reply, tone: 'success'},
   mailBounced: {icon: MailWarning, tone: 'danger'},
+  followUpDue: {icon: CalendarClock, tone: 'info'},
   noteAdded: {icon: StickyNote, tone: 'warning'},
   slaBreached: {icon: AlarmClock, tone: 'danger'},
   dispatchFailed: {icon: UserX, tone: 'warning'},

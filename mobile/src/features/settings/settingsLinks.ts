@@ -7,6 +7,7 @@ import Building from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gem from 'lucide-react-native/icons/gem';
 import Network from 'lucide-react-native/icons/network';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -116,6 +117,15 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     titleKey: 'dispatch.title',
     hintKey: 'dispatch.settingsHint',
     permission: 'manageWorkflow',
+  },
+  {
+    group: 'serviceDesk',
+    route: 'RecurringTickets',
+    icon: Repeat,
+    tone: 'warning',
+    titleKey: 'recurring.title',
+    hintKey: 'recurring.settingsHint',
+    permission: 'manageRecurringTickets',
   },
   {
     group: 'company',

@@ -1,3 +1,5 @@
+export {AssigneeSheet} from './components/assignee-sheet';
+export {PrioritySheet} from './components/priority-sheet';
 export {TicketList} from './components/ticket-list';
 export {TicketPrefetch} from './components/ticket-prefetch';
 export {TicketRow} from './components/ticket-row';

@@ -4,16 +4,21 @@ import {
   ticketQueries,
   type CalendarDay,
   type RecordQuery,
+  type TicketFilter,
 } from '@servitakt/domain';
-import {OPEN_FILTER, type TicketFilter} from './ticketFilter';
+import {OPEN_FILTER} from './ticketFilter';
 
 const SHORT_PAGE_SIZE = 25;
 
+/** Excludes spam, unless `filter` asks for it. */
 export function buildTicketsQuery(
   filter: TicketFilter,
   pageSize?: number,
 ): RecordQuery<'tickets'> {
-  return buildQuery(ticketQueries.tickets, {equals: filter, pageSize});
+  return buildQuery(ticketQueries.tickets, {
+    equals: {...filter, isSpam: filter.isSpam ?? false},
+    pageSize,
+  });
 }
 
 export const OPEN_TICKETS_QUERY = buildTicketsQuery(OPEN_FILTER);
@@ -35,7 +40,10 @@ export function buildAssignedTicketsQuery(
 export function buildTicketsOfDayQuery(
   day: CalendarDay,
 ): RecordQuery<'tickets'> {
-  return buildQuery(ticketQueries.ticketsByCreation, {range: getDayRange(day)});
+  return buildQuery(ticketQueries.ticketsByCreation, {
+    equals: {isSpam: false},
+    range: getDayRange(day),
+  });
 }
 
 export function buildThreadQuery(

@@ -1,13 +1,5 @@
-import type {Ticket} from '@servitakt/domain';
+import type {TicketFilter} from '@servitakt/domain';
 import type {TicketPreset} from '@app/navigation/routes';
-
-/** An undefined field does not filter. Null matches tickets without an assignee or customer. */
-export type TicketFilter = Partial<
-  Pick<
-    Ticket,
-    'isClosed' | 'statusId' | 'priority' | 'assigneeId' | 'customerId'
-  >
->;
 
 export const OPEN_FILTER: TicketFilter = {isClosed: false};
 
@@ -27,23 +19,18 @@ export function getPresetFilter(
   }
 }
 
-/** A chosen status decides by itself whether tickets are closed, and a search also finds closed ones. */
+/** A chosen status decides by itself whether tickets are closed. Spam is closed, and a search also finds closed tickets. */
 export function getEffectiveFilter(
   filter: TicketFilter,
   searchText: string,
 ): TicketFilter {
-  return filter.statusId !== undefined || searchText !== ''
+  return filter.statusId !== undefined || filter.isSpam || searchText !== ''
     ? {...filter, isClosed: undefined}
     : filter;
 }
 
-export function hasFieldFilter({
-  statusId,
-  priority,
-  assigneeId,
-  customerId,
-}: TicketFilter): boolean {
-  return [statusId, priority, assigneeId, customerId].some(
-    value => value !== undefined,
+export function hasFieldFilter(filter: TicketFilter): boolean {
+  return Object.entries(filter).some(
+    ([field, value]) => field !== 'isClosed' && value !== undefined,
   );
 }

@@ -18,12 +18,15 @@ import notifications from './notifications.json';
 import plans from './plans.json';
 import permissions from './permissions.json';
 import records from './records.json';
+import recurring from './recurring.json';
 import search from './search.json';
 import settings from './settings.json';
 import sla from './sla.json';
 import sync from './sync.json';
+import tasks from './tasks.json';
 import tickets from './tickets.json';
 import time from './time.json';
+import triage from './triage.json';
 import validation from './validation.json';
 import workflow from './workflow.json';
 
@@ -48,12 +51,15 @@ export const de = {
   plans,
   permissions,
   records,
+  recurring,
   search,
   settings,
   sla,
   sync,
+  tasks,
   tickets,
   time,
+  triage,
   validation,
   workflow,
 };

@@ -32,6 +32,7 @@ export function useDescribeNotification(): (
           body: getTicketLabel(content),
         };
       case 'mailBounced':
+      case 'followUpDue':
       case 'dispatchFailed':
         return {
           title: t(`notifications.titles.${content.kind}`),

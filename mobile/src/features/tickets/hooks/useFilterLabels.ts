@@ -1,6 +1,6 @@
+import type {TicketFilter} from '@servitakt/domain';
 import {useTranslation} from 'react-i18next';
 import {useRecord} from '@app/sync';
-import type {TicketFilter} from '../ticketFilter';
 
 export const FILTER_FIELDS = [
   'statusId',
@@ -10,13 +10,17 @@ export const FILTER_FIELDS = [
 ] as const;
 export type FilterField = (typeof FILTER_FIELDS)[number];
 
+type FlagField = 'hasFollowUp' | 'isSpam';
+
 /** Names the chosen value of each filter. An unused filter is undefined. */
 export function useFilterLabels({
   statusId,
   priority,
   assigneeId,
   customerId,
-}: TicketFilter): Record<FilterField, string | undefined> {
+  hasFollowUp,
+  isSpam,
+}: TicketFilter): Record<FilterField | FlagField, string | undefined> {
   const {t} = useTranslation();
   const status = useRecord('workflowStatuses', statusId ?? null).record;
   const assignee = useRecord('users', assigneeId ?? null).record;
@@ -26,5 +30,7 @@ export function useFilterLabels({
     priority: priority && t(`tickets.priorities.${priority}`),
     assigneeId: assigneeId === null ? t('tickets.unassigned') : assignee?.name,
     customerId: customerId === null ? t('tickets.noCustomer') : customer?.name,
+    hasFollowUp: hasFollowUp ? t('triage.followUp') : undefined,
+    isSpam: isSpam ? t('triage.spam') : undefined,
   };
 }

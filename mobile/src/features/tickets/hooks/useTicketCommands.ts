@@ -1,5 +1,6 @@
 import {
   applyPriorityToSla,
+  assertInWorkflow,
   assertTransitionAllowed,
   buildFieldUpdate,
   buildTicket,
@@ -110,6 +111,7 @@ export function useTicketCommands(): TicketCommands {
         {
           label: getTicketLabel(ticket),
           predict: () => {
+            assertInWorkflow(ticket);
             const current = statuses.find(({id}) => id === ticket.statusId);
             if (current) assertTransitionAllowed(current, status);
             return [

@@ -1,7 +1,7 @@
-import type {Ticket} from '@servitakt/domain';
+import type {Ticket, TicketFilter} from '@servitakt/domain';
 import {useSearch, type RecordList} from '@app/sync';
 import {buildTicketSearchQuery, buildTicketsQuery} from '../queries';
-import {getEffectiveFilter, type TicketFilter} from '../ticketFilter';
+import {getEffectiveFilter} from '../ticketFilter';
 
 /** During a search the server matches the text, and the device applies `filter`. */
 export function useTickets(

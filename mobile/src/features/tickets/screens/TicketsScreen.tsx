@@ -1,6 +1,9 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {TicketFilter} from '@servitakt/domain';
 import List from 'lucide-react-native/icons/list';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@app/components/icon-button';
@@ -12,7 +15,8 @@ import {useDisplayStore} from '@app/store/display.store';
 import {Board} from '../components/board';
 import {FilterBar} from '../components/filter-bar';
 import {TicketResults} from '../components/ticket-results';
-import {getPresetFilter, OPEN_FILTER, type TicketFilter} from '../ticketFilter';
+import {useTicketSelection} from '../hooks/useTicketSelection';
+import {getPresetFilter, OPEN_FILTER} from '../ticketFilter';
 
 export function TicketsScreen({
   route: {params},
@@ -23,6 +27,7 @@ export function TicketsScreen({
   const [filter, setFilter] = useState(() =>
     getPresetFilter(params?.preset, user.id),
   );
+  const selection = useTicketSelection();
   const [searchText, setSearchText] = useState('');
   const [searchFieldKey, setSearchFieldKey] = useState(0);
 
@@ -44,13 +49,32 @@ export function TicketsScreen({
       isTab
       title={t('navigation.tickets')}
       actions={
-        <IconButton
-          icon={isBoard ? List : SquareKanban}
-          label={t(isBoard ? 'tickets.showList' : 'tickets.showBoard')}
-          onPress={() =>
-            useDisplayStore.setState({ticketView: isBoard ? 'list' : 'board'})
-          }
-        />
+        selection.selectedIds ? (
+          <IconButton
+            icon={X}
+            label={t('triage.endSelection')}
+            onPress={() => selection.setSelectedIds(null)}
+          />
+        ) : (
+          <>
+            {!isBoard && (
+              <IconButton
+                icon={SquareCheck}
+                label={t('triage.select')}
+                onPress={() => selection.setSelectedIds([])}
+              />
+            )}
+            <IconButton
+              icon={isBoard ? List : SquareKanban}
+              label={t(isBoard ? 'tickets.showList' : 'tickets.showBoard')}
+              onPress={() =>
+                useDisplayStore.setState({
+                  ticketView: isBoard ? 'list' : 'board',
+                })
+              }
+            />
+          </>
+        )
       }
       headerContent={
         <SearchField
@@ -71,6 +95,7 @@ export function TicketsScreen({
         <TicketResults
           filter={filter}
           searchText={searchText}
+          selection={selection}
           onClearFilters={() => resetCriteria(OPEN_FILTER)}
         />
       )}

@@ -15,12 +15,14 @@ import {CustomerDuplicateWarning} from '../duplicate-warning';
 
 interface Props {
   initialName?: string;
+  initialMailDomain?: string | null;
   onCreated?: (customerId: string) => void;
   onClose: () => void;
 }
 
 export function CustomerCreateSheet({
   initialName = '',
+  initialMailDomain,
   onCreated,
   onClose,
 }: Props): ReactElement {
@@ -29,7 +31,11 @@ export function CustomerCreateSheet({
   const [customerId] = useState(useDependencies().device.generateId);
   const form = useSchemaForm(
     customerFormSchema,
-    buildCustomerFormValues({...useBlankCustomerFields(), name: initialName}),
+    buildCustomerFormValues({
+      ...useBlankCustomerFields(),
+      name: initialName,
+      mailDomains: initialMailDomain ? [initialMailDomain] : [],
+    }),
   );
   const {control} = form;
   const checkUniqueness = useUniquenessCheck(form, customerId);

@@ -21,6 +21,8 @@ interface Props<Extra> {
   /** Choices that are no customer, such as "none". They are hidden during a search. */
   extraOptions: Option<Extra>[];
   allowsCreate?: boolean;
+  /** Prefills the form of a new customer. */
+  newMailDomain?: string | null;
   onSelect: (customerId: string | Extra) => void;
   onClose: () => void;
 }
@@ -29,6 +31,7 @@ export function CustomerPickerSheet<Extra extends null | undefined>({
   selectedId,
   extraOptions,
   allowsCreate = false,
+  newMailDomain,
   onSelect,
   onClose,
 }: Props<Extra>): ReactElement {
@@ -42,6 +45,7 @@ export function CustomerPickerSheet<Extra extends null | undefined>({
     return (
       <CustomerCreateSheet
         initialName={searchText}
+        initialMailDomain={newMailDomain}
         onCreated={onSelect}
         onClose={onClose}
       />

@@ -28,7 +28,7 @@ export function RecordName({
       : null,
   );
   const name = record
-    ? getFieldValue(record, 'name')
+    ? (getFieldValue(record, 'name') ?? getFieldValue(record, 'title'))
     : lastEntries.rows[0]?.entityLabel;
   if (typeof name === 'string') return name;
   const isLoading = status === 'loading' || lastEntries.status === 'loading';

@@ -40,6 +40,7 @@ export function FieldValue({collection, field, value}: Props): ReactNode {
       : String(value);
   }
   if (typeof value !== 'string') return NO_VALUE;
+  if (field.endsWith('Day')) return format.formatDate(value);
 
   const referencedCollection = getReferencedCollection(field);
   if (referencedCollection === 'departments' && value === NO_DEPARTMENT)

@@ -15,14 +15,16 @@ import {showPlanPrompt} from '@app/store/planPrompt.store';
 const AUTOMATIC = '@automatic';
 
 interface Props {
-  selectedId: string | null;
+  /** Undefined marks no option. */
+  selectedId: string | null | undefined;
   isAutomaticSelected?: boolean;
   /** The stored assignee, who decides which changes the user may make. */
   savedId: string | null;
   /** The department of the ticket's customer. */
   departmentId: string;
   onSelect: (assignee: User | null) => void;
-  onSelectAutomatic: () => void;
+  /** Adds the option for automatic dispatch. */
+  onSelectAutomatic?: () => void;
   onClose: () => void;
 }
 
@@ -69,7 +71,7 @@ export function AssigneeSheet({
       onSelect(users.rows.find(({id}) => id === value) ?? null);
     else if (missingPlan)
       showPlanPrompt({kind: 'planRequired', plan: missingPlan});
-    else onSelectAutomatic();
+    else onSelectAutomatic?.();
   }
 
   return (
@@ -78,12 +80,14 @@ export function AssigneeSheet({
       header={
         !canAssign && <Notice tone="info" message={t('tickets.assignLimit')} />
       }
-      options={options.filter(({value}) =>
-        canChangeAssignee(
-          currentUser,
-          savedId,
-          value === AUTOMATIC ? null : value,
-        ),
+      options={options.filter(
+        ({value}) =>
+          (value !== AUTOMATIC || onSelectAutomatic) &&
+          canChangeAssignee(
+            currentUser,
+            savedId,
+            value === AUTOMATIC ? null : value,
+          ),
       )}
       footer={<LoadMoreButton list={users} />}
       selectedValue={isAutomaticSelected ? AUTOMATIC : selectedId}

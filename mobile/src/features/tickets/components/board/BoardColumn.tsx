@@ -1,4 +1,4 @@
-import type {Ticket, WorkflowStatus} from '@servitakt/domain';
+import type {Ticket, TicketFilter, WorkflowStatus} from '@servitakt/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,7 +9,6 @@ import {formatCount, useTotals} from '@app/sync';
 import {useTheme} from '@app/theme';
 import {useTickets} from '../../hooks/useTickets';
 import {buildTicketsQuery} from '../../queries';
-import type {TicketFilter} from '../../ticketFilter';
 import {BoardCard} from './BoardCard';
 import {useStyles} from './styles';
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Ticket, WorkflowStatus} from '@servitakt/domain';
+import type {Ticket, TicketFilter, WorkflowStatus} from '@servitakt/domain';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
@@ -10,7 +10,6 @@ import {useWorkflow} from '@app/features/workflow';
 import {useNow} from '@app/hooks/useNow';
 import {useDependencies} from '@app/providers/DependenciesContext';
 import {useTicketCommands} from '../../hooks/useTicketCommands';
-import type {TicketFilter} from '../../ticketFilter';
 import {StatusSheet} from '../status-sheet';
 import {BoardColumn} from './BoardColumn';
 import {DropBar} from './DropBar';

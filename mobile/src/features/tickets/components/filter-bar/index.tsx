@@ -1,5 +1,7 @@
-import {hasPermission} from '@servitakt/domain';
+import {hasPermission, type TicketFilter} from '@servitakt/domain';
 import Asterisk from 'lucide-react-native/icons/asterisk';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '@app/components/avatar';
@@ -9,6 +11,7 @@ import {LoadMoreButton} from '@app/components/load-state/LoadMoreButton';
 import {OptionSheet} from '@app/components/sheet/OptionSheet';
 import {CustomerPickerSheet} from '@app/features/customers';
 import {useActiveUsers} from '@app/features/organisation';
+import {SavedFilterChips} from '@app/features/triage';
 import {getStatusAppearance, useWorkflow} from '@app/features/workflow';
 import {formatCount, useTotals} from '@app/sync';
 import {
@@ -17,8 +20,9 @@ import {
   type FilterField,
 } from '../../hooks/useFilterLabels';
 import {buildTicketsQuery} from '../../queries';
-import {getEffectiveFilter, type TicketFilter} from '../../ticketFilter';
+import {getEffectiveFilter, OPEN_FILTER} from '../../ticketFilter';
 import {PrioritySheet} from '../priority-sheet';
+import {NoCustomerChip} from './NoCustomerChip';
 
 interface Props {
   filter: TicketFilter;
@@ -37,7 +41,8 @@ export function FilterBar({
   const statuses = useWorkflow().rows;
   const users = useActiveUsers();
   const [openField, setOpenField] = useState<FilterField | null>(null);
-  const isOpenChipShown = hasOpenChip && filter.statusId === undefined;
+  const isOpenChipShown =
+    hasOpenChip && filter.statusId === undefined && !filter.isSpam;
   const totals = useTotals(
     isOpenChipShown ? buildTicketsQuery(getEffectiveFilter(filter, '')) : null,
   );
@@ -62,6 +67,13 @@ export function FilterBar({
             }
           />
         )}
+        <SavedFilterChips
+          filter={filter}
+          suggestedName={Object.values(labels).filter(Boolean).join(' · ')}
+          onChange={onChange}
+          onClear={() => onChange(OPEN_FILTER)}
+        />
+        <NoCustomerChip filter={filter} onChange={onChange} />
         {FILTER_FIELDS.map(field => (
           <FilterChip
             key={field}
@@ -71,6 +83,25 @@ export function FilterBar({
             onPress={() => setOpenField(field)}
           />
         ))}
+        <FilterChip
+          icon={CalendarClock}
+          label={t('triage.followUp')}
+          isSelected={filter.hasFollowUp === true}
+          onPress={() =>
+            onChange({
+              ...filter,
+              hasFollowUp: filter.hasFollowUp ? undefined : true,
+            })
+          }
+        />
+        <FilterChip
+          icon={Ban}
+          label={t('triage.spam')}
+          isSelected={filter.isSpam === true}
+          onPress={() =>
+            onChange({...filter, isSpam: filter.isSpam ? undefined : true})
+          }
+        />
       </FilterChipRow>
       {openField === 'statusId' && (
         <OptionSheet

@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {describeTriageEvent, MergedTicketLink} from '@app/features/triage';
 import {useFormat, type Format} from '@app/i18n/useFormat';
 import {DispatchLine} from './DispatchLine';
 import {EntryHeader} from './EntryHeader';
@@ -11,13 +12,18 @@ import {useStyles} from './styles';
 
 function describeEvent(
   t: TFunction,
-  {formatDuration}: Format,
+  {formatDate, formatDuration}: Format,
   event: TicketEvent,
 ): string {
   switch (event.type) {
     case 'created':
     case 'descriptionChanged':
       return t(`tickets.events.${event.type}`);
+    case 'mergedInto':
+    case 'mergedFrom':
+    case 'spamChanged':
+    case 'followUpChanged':
+      return describeTriageEvent(t, formatDate, event);
     case 'acknowledged':
       return t('tickets.events.acknowledged', {email: event.recipient});
     case 'responseRecorded':
@@ -74,6 +80,8 @@ export function HistoryLine({
   const description = entry.events
     .map(event => describeEvent(t, format, event))
     .join(', ');
+  const merge = entry.events.find(event => event.type === 'mergedFrom');
+  if (merge) return <MergedTicketLink event={merge} time={time} />;
   const dispatch = entry.events.find(event => event.type === 'dispatched');
   if (dispatch)
     return (

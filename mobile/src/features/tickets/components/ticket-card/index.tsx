@@ -9,6 +9,7 @@ import {Chip, PendingSyncChip} from '@app/components/chip';
 import {Row} from '@app/components/row';
 import {Text} from '@app/components/text';
 import {SlaChip} from '@app/features/sla';
+import {FollowUpChip} from '@app/features/triage';
 import {useFormat} from '@app/i18n/useFormat';
 import {PRIORITY_APPEARANCES} from '../../appearance';
 import {getTicketCaption} from '../../describeTicket';
@@ -77,6 +78,7 @@ export function TicketCard({
             }
           />
         )}
+        <FollowUpChip ticket={ticket} now={now} />
       </Row>
     </Card>
   );

@@ -3,6 +3,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {ALL_CUSTOMERS_QUERY, buildContactsQuery} from '@app/features/customers';
 import {CANNED_REPLIES_QUERY, MAILBOXES_QUERY} from '@app/features/mail';
 import {useActiveUsers} from '@app/features/organisation';
+import {TaskPrefetch} from '@app/features/tasks';
 import {useWorkflow} from '@app/features/workflow';
 import {useCurrentUser} from '@app/providers/AccountContext';
 import {useRecord, useRecords} from '@app/sync';
@@ -14,6 +15,9 @@ import {
 
 /** Bounds the listeners, at most three per ticket, below Firestore's advised 100 per client. */
 const MAX_TICKET_COUNT = 20;
+
+/** Tasks need up to two more listeners per ticket. */
+const MAX_TICKET_COUNT_WITH_TASKS = 10;
 
 /** The first screen's own data loads before the threads. */
 const THREAD_DELAY_MS = 1000;
@@ -47,6 +51,10 @@ export function TicketPrefetch(): ReactElement {
         rows
           .slice(0, MAX_TICKET_COUNT)
           .map(ticket => <DetailPrefetch key={ticket.id} ticket={ticket} />)}
+      {hasDelayPassed &&
+        rows
+          .slice(0, MAX_TICKET_COUNT_WITH_TASKS)
+          .map(({id}) => <TaskPrefetch key={id} ticketId={id} />)}
     </>
   );
 }

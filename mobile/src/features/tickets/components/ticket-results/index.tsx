@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {TicketFilter} from '@servitakt/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TicketIcon from 'lucide-react-native/icons/ticket';
@@ -7,13 +8,16 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@app/components/empty-state';
 import {Fab} from '@app/components/fab';
 import {useFilterLabels} from '../../hooks/useFilterLabels';
+import type {TicketSelection} from '../../hooks/useTicketSelection';
 import {useTickets} from '../../hooks/useTickets';
-import {hasFieldFilter, type TicketFilter} from '../../ticketFilter';
+import {hasFieldFilter} from '../../ticketFilter';
+import {BulkBar} from '../bulk-bar';
 import {TicketList} from '../ticket-list';
 
 interface Props {
   filter: TicketFilter;
   searchText: string;
+  selection: TicketSelection;
   onClearFilters: () => void;
 }
 
@@ -21,6 +25,7 @@ interface Props {
 export function TicketResults({
   filter,
   searchText,
+  selection,
   onClearFilters,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -57,8 +62,12 @@ export function TicketResults({
 
   return (
     <>
-      <TicketList tickets={tickets} empty={empty} />
-      <Fab label={t('tickets.new')} onPress={openForm} />
+      <TicketList tickets={tickets} empty={empty} selection={selection} />
+      {selection.selectedIds ? (
+        <BulkBar tickets={tickets.rows} selection={selection} />
+      ) : (
+        <Fab label={t('tickets.new')} onPress={openForm} />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type {Ticket} from '@servitakt/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Hand from 'lucide-react-native/icons/hand';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -16,12 +17,14 @@ interface Props {
   ticket: Ticket;
   onChangeStatus: () => void;
   onAssign: () => void;
+  onAddTask: () => void;
 }
 
 export function TicketActions({
   ticket,
   onChangeStatus,
   onAssign,
+  onAddTask,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const user = useCurrentUser();
@@ -42,15 +45,15 @@ export function TicketActions({
   return (
     <ActionBar
       actions={[
-        ...(ticket.assigneeId === null
-          ? [{icon: Hand, label: t('tickets.take'), onPress: takeTicket}]
-          : []),
-        {
-          icon: ArrowRightLeft,
-          label: t('records.fields.statusId'),
-          onPress: onChangeStatus,
-        },
+        ticket.assigneeId === null
+          ? {icon: Hand, label: t('tickets.take'), onPress: takeTicket}
+          : {
+              icon: ArrowRightLeft,
+              label: t('records.fields.statusId'),
+              onPress: onChangeStatus,
+            },
         {icon: UserRoundPlus, label: t('tickets.assign'), onPress: onAssign},
+        {icon: ListChecks, label: t('tasks.task'), onPress: onAddTask},
         {
           icon: Mail,
           label: t('common.email'),

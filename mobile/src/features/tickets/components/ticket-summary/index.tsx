@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type Ticket} from '@servitakt/domain';
+import {isInWorkflow, type Ticket} from '@servitakt/domain';
 import Building from 'lucide-react-native/icons/building-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactElement} from 'react';
@@ -21,8 +21,13 @@ import {StatusSheet} from '../status-sheet';
 import {styles} from './styles';
 import {TicketActions} from './TicketActions';
 
+interface Props {
+  ticket: Ticket;
+  onAddTask: () => void;
+}
+
 /** The top of the detail screen: what the ticket is about, and the changes that take two taps. */
-export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
+export function TicketSummary({ticket, onAddTask}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useNavigation();
@@ -105,11 +110,14 @@ export function TicketSummary({ticket}: {ticket: Ticket}): ReactElement {
         </Row>
         <SlaPanel ticket={ticket} />
       </Card>
-      <TicketActions
-        ticket={ticket}
-        onChangeStatus={() => setOpenSheet('status')}
-        onAssign={() => setOpenSheet('assignee')}
-      />
+      {isInWorkflow(ticket) && (
+        <TicketActions
+          ticket={ticket}
+          onChangeStatus={() => setOpenSheet('status')}
+          onAssign={() => setOpenSheet('assignee')}
+          onAddTask={onAddTask}
+        />
+      )}
       {openSheet === 'status' && (
         <StatusSheet ticket={ticket} onClose={closeSheet} />
       )}

@@ -1,0 +1,5 @@
+export {
+  RecurringCreateScreen,
+  RecurringEditScreen,
+} from './screens/RecurringFormScreens';
+export {RecurringTicketsScreen} from './screens/RecurringTicketsScreen';

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {space} from '@app/theme';
+
+export const styles = StyleSheet.create({
+  list: {paddingTop: space.md},
+  card: {gap: 0, paddingTop: space.xxs},
+});

@@ -18,7 +18,7 @@ export default defineConfig(
     languageOptions: {globals: {...globals.node, ...globals.jest}},
   },
   {
-    files: ['dev/console/public/**'],
+    files: ['dev/console/public/**', 'benchmarks/pageProbe.js'],
     languageOptions: {globals: globals.browser},
   },
   {

@@ -1,9 +1,10 @@
 const FRAME_STORAGE_KEY = 'preview:hasFrame';
 
-/** A phone draws no focus ring or scroll bar, grows a text area with its text, and selects nothing while dragging. */
+/** A phone draws no focus ring or scroll bar, grows a text area with its text, never scrolls a sheet's frame, and selects nothing while dragging. */
 const PHONE_STYLES = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
+  [role=dialog] > div { overflow: clip !important; }
   * { scrollbar-width: none; }
   body { user-select: none; }
 `;

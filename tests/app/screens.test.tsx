@@ -1,0 +1,56 @@
+import {execFileSync} from 'node:child_process';
+import {TestTenant} from '@servitakt/dev/testing/TestTenant';
+import type {CollectionName} from '@servitakt/domain';
+import {screen, waitFor} from '@testing-library/react-native';
+import type {ReactTestInstance} from 'react-test-renderer';
+import {linking} from '@app/navigation/linking';
+import {renderApp, storeSession} from './renderApp';
+
+const COLLECTION_BY_PARAMETER: Record<string, CollectionName> = {
+  ':categoryId': 'ticketCategories',
+  ':contactId': 'contacts',
+  ':customerId': 'customers',
+  ':entryId': 'auditEntries',
+  ':mailboxId': 'mailboxes',
+  ':statusId': 'workflowStatuses',
+  ':ticketId': 'tickets',
+  ':userId': 'users',
+};
+
+function listPaths(screens: object): string[] {
+  return Object.values(screens).flatMap((route: string | {screens: object}) => (typeof route === 'string' ? route : listPaths(route.screens)));
+}
+
+let tenant: TestTenant;
+
+beforeAll(async () => {
+  const output = execFileSync('tsx', ['dev/scripts/seedDemo.ts'], {encoding: 'utf8', env: process.env});
+  tenant = await TestTenant.open(output.trim().split('\n').at(-1)!);
+}, 180_000);
+
+async function resolveSegment(segment: string) {
+  if (segment === ':provider') return 'imap';
+  if (!segment.startsWith(':')) return segment;
+  return (await tenant.listRecords(COLLECTION_BY_PARAMETER[segment]!)).at(-1)!.id;
+}
+
+/** React Native crashes on a string outside `Text`, which the browser and the test renderer accept. */
+function listBareStrings(node: ReactTestInstance): string[] {
+  if ((node.type as string) === 'Text') return [];
+  return node.children.flatMap(child => (typeof child === 'string' ? child : listBareStrings(child)));
+}
+
+test.each(listPaths(linking.config!.screens))('the deep link "%s" renders its screen', async path => {
+  const logError = jest.spyOn(console, 'error').mockClear();
+  await storeSession(tenant.admin);
+
+  renderApp((await Promise.all(path.split('/').map(resolveSegment))).join('/'));
+
+  await waitFor(() => {
+    expect(screen.getAllByRole('heading')).not.toEqual([]);
+    expect(screen.queryAllByLabelText('Loading')).toEqual([]);
+  });
+  expect(screen.queryByText(/^(Something went wrong|Not found|No access|Could not load)$/)).toBeNull();
+  expect(listBareStrings(screen.UNSAFE_root)).toEqual([]);
+  expect(logError).not.toHaveBeenCalled();
+});

@@ -98,7 +98,10 @@ export class TestTenant {
   /** Opens an existing tenant as its first admin. */
   static async open(tenantId: string): Promise<TestTenant> {
     const dependencies = createDevDependencies();
-    const {docs} = await dependencies.firestore.collection(getCollectionPath(tenantId, 'users')).where('role', '==', 'admin').get();
+    const {docs} = await dependencies.firestore
+      .collection(getCollectionPath(tenantId, 'users'))
+      .where('role', '==', 'admin')
+      .get();
     if (!docs[0]) throw new Error(`tenantId=${tenantId} has no admin`);
     return new TestTenant(dependencies, decodeRecord<'users'>(docs[0]));
   }

@@ -1,5 +1,4 @@
 import {Cairo_400Regular} from '@expo-google-fonts/cairo/400Regular';
-import {Cairo_500Medium} from '@expo-google-fonts/cairo/500Medium';
 import {Cairo_700Bold} from '@expo-google-fonts/cairo/700Bold';
 import {useFonts} from 'expo-font';
 import {StatusBar} from 'expo-status-bar';
@@ -23,7 +22,6 @@ import {useSessionStore} from './store/session.store';
 function useIsPrepared(): boolean {
   const [areFontsLoaded, fontError] = useFonts({
     Cairo_400Regular,
-    Cairo_500Medium,
     Cairo_700Bold,
   });
   const [areStoresRestored, setAreStoresRestored] = useState(false);

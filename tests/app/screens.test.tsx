@@ -18,39 +18,56 @@ const COLLECTION_BY_PARAMETER: Record<string, CollectionName> = {
 };
 
 function listPaths(screens: object): string[] {
-  return Object.values(screens).flatMap((route: string | {screens: object}) => (typeof route === 'string' ? route : listPaths(route.screens)));
+  return Object.values(screens).flatMap((route: string | {screens: object}) =>
+    typeof route === 'string' ? route : listPaths(route.screens),
+  );
 }
 
 let tenant: TestTenant;
 
 beforeAll(async () => {
-  const output = execFileSync('tsx', ['dev/scripts/seedDemo.ts'], {encoding: 'utf8', env: process.env});
+  const output = execFileSync('tsx', ['dev/scripts/seedDemo.ts'], {
+    encoding: 'utf8',
+    env: process.env,
+  });
   tenant = await TestTenant.open(output.trim().split('\n').at(-1)!);
 }, 180_000);
 
 async function resolveSegment(segment: string) {
   if (segment === ':provider') return 'imap';
   if (!segment.startsWith(':')) return segment;
-  return (await tenant.listRecords(COLLECTION_BY_PARAMETER[segment]!)).at(-1)!.id;
+  return (await tenant.listRecords(COLLECTION_BY_PARAMETER[segment]!)).at(-1)!
+    .id;
 }
 
 /** React Native crashes on a string outside `Text`, which the browser and the test renderer accept. */
 function listBareStrings(node: ReactTestInstance): string[] {
   if ((node.type as string) === 'Text') return [];
-  return node.children.flatMap(child => (typeof child === 'string' ? child : listBareStrings(child)));
+  return node.children.flatMap(child =>
+    typeof child === 'string' ? child : listBareStrings(child),
+  );
 }
 
-test.each(listPaths(linking.config!.screens))('the deep link "%s" renders its screen', async path => {
-  const logError = jest.spyOn(console, 'error').mockClear();
-  await storeSession(tenant.admin);
+test.each(listPaths(linking.config!.screens))(
+  'the deep link "%s" renders its screen',
+  async path => {
+    const logError = jest.spyOn(console, 'error').mockClear();
+    await storeSession(tenant.admin);
 
-  renderApp((await Promise.all(path.split('/').map(resolveSegment))).join('/'));
+    renderApp(
+      (await Promise.all(path.split('/').map(resolveSegment))).join('/'),
+    );
 
-  await waitFor(() => {
-    expect(screen.getAllByRole('heading')).not.toEqual([]);
-    expect(screen.queryAllByLabelText('Loading')).toEqual([]);
-  });
-  expect(screen.queryByText(/^(Something went wrong|Not found|No access|Could not load)$/)).toBeNull();
-  expect(listBareStrings(screen.UNSAFE_root)).toEqual([]);
-  expect(logError).not.toHaveBeenCalled();
-});
+    await waitFor(() => {
+      expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
+      expect(screen.queryAllByLabelText('Loading').length).toBe(0);
+    });
+    expect(
+      screen.queryByText(
+        /^(Something went wrong|Not found|No access|Could not load)$/,
+      ),
+    ).toBeNull();
+    expect(listBareStrings(screen.UNSAFE_root)).toEqual([]);
+    expect(logError).not.toHaveBeenCalled();
+  },
+);

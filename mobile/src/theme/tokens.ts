@@ -27,7 +27,6 @@ export const MOTION_DURATION_MS = 200;
 
 const fonts = {
   regular: 'Cairo_400Regular',
-  medium: 'Cairo_500Medium',
   bold: 'Cairo_700Bold',
 } as const;
 

@@ -19,6 +19,7 @@ import type {Dependencies} from '../dependencies';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
 import {CommandContext} from './CommandContext';
 import {commandHandlers} from './handlers';
+import {prefetchRecords} from './prefetchRecords';
 
 /** Longer than `MAX_COMMAND_AGE_DAYS`, so a replay finds its receipt or is too old to run. */
 const RECEIPT_RETENTION_DAYS = MAX_COMMAND_AGE_DAYS + 30;
@@ -49,6 +50,7 @@ export function runCommand(
         records.find('users', userId),
         records.get('tenants', tenantId),
         records.find('commandReceipts', receiptId),
+        prefetchRecords(records, command),
       ]);
       assertSessionCurrent(session, caller);
       if (receipt) return receipt.conflicts;

@@ -7,6 +7,7 @@ const FEATURE_LAYERS = [
   ['customers', 'sync', 'audit', 'company', 'workflow', 'sla', 'dispatch'],
   ['triage', 'tasks'],
   ['tickets'],
+  ['callbacks', 'portal'],
   ['calendar', 'time', 'customer-detail', 'recurring', 'search', 'settings'],
   ['home', 'more'],
 ];

@@ -49,6 +49,20 @@ service cloud.firestore {
         return isStaff() && isInVisibleDepartment();
       }
 
+      function isPortalUser() {
+        return hasRole(['portal']) && getUser().customerId is string;
+      }
+
+      function isOwnCustomer(data) {
+        return isPortalUser() && data.customerId == getUser().customerId;
+      }
+
+      // A message or file is hidden together with its ticket, before any job has updated it.
+      function isInPortalTicket(data) {
+        return isOwnCustomer(data)
+          && isOwnCustomer(get(/databases/$(database)/documents/tenants/$(tenantId)/portalTickets/$(data.ticketId)).data);
+      }
+
       allow get: if isStaff();
 
       match /users/{userId} {
@@ -162,6 +176,35 @@ service cloud.firestore {
           && getAttachment().departmentId is string
           && (getUser().visibleDepartmentIds == null
             || getAttachment().departmentId in getUser().visibleDepartmentIds);
+        allow get: if isInPortalTicket(getAttachment()) && getAttachment().isPublic == true;
+      }
+
+      match /callbacks/{callbackId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      match /portalAccesses/{contactId} {
+        allow get: if canGetScoped();
+        allow list: if canListScoped();
+      }
+
+      // Rules cannot hide a field, so portal users read these reduced copies instead of the staff's records.
+      match /portalTenants/{portalTenantId} {
+        allow read: if isPortalUser();
+      }
+
+      match /portalTickets/{ticketId} {
+        allow get: if isPortalUser() && resource == null;
+        allow read: if isOwnCustomer(resource.data);
+      }
+
+      match /portalMessages/{messageId} {
+        allow read: if isInPortalTicket(resource.data);
+      }
+
+      match /portalCallbacks/{callbackId} {
+        allow read: if isOwnCustomer(resource.data);
       }
 
       match /cannedReplies/{cannedReplyId} {
@@ -214,7 +257,7 @@ service cloud.firestore {
         function isChoiceMap(choices) {
           return choices.keys().hasOnly([
               'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded', 'followUpDue',
-              'slaBreached', 'dispatchFailed', 'trialEnding', 'trialEnded'
+              'slaBreached', 'dispatchFailed', 'trialEnding', 'trialEnded', 'callbackRequested'
             ])
             && choices.values().hasOnly([true, false]);
         }

@@ -6,6 +6,7 @@ import {
   DEMO_PASSWORD,
   getDemoLogins,
   getDemoMailboxAddress,
+  getDemoPortalLogin,
 } from '../demo/logins';
 import {LOOPBACK_HOST, type Ports} from '../environment/ports';
 import type {CapturedMail} from '../mail/smtpServer';
@@ -40,7 +41,7 @@ export async function startConsoleServer({
   app.get('/api/setup', (_request, response) => {
     response.json({
       previewOrigin: `http://${LOOPBACK_HOST}:${ports.preview}`,
-      logins: Object.values(getDemoLogins()),
+      logins: [...Object.values(getDemoLogins()), getDemoPortalLogin()],
       password: DEMO_PASSWORD,
       mailboxAddress: getDemoMailboxAddress(),
       mailPresets: MAIL_PRESETS,

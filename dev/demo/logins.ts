@@ -51,3 +51,12 @@ export function getDemoLogins(addressSuffix = ''): Record<StaffKey, DemoLogin> {
 export function getDemoMailboxAddress(addressSuffix = ''): string {
   return getDemoAddress('support', addressSuffix);
 }
+
+export function getDemoPortalLogin(addressSuffix = ''): DemoLogin {
+  return {
+    name: 'Julia Sander',
+    role: 'portal',
+    email: `j.sander${addressSuffix}@kanzlei-berger.example`,
+    password: DEMO_PASSWORD,
+  };
+}

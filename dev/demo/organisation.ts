@@ -8,7 +8,10 @@ import {getDemoAddress, type DemoLogin, type StaffKey} from './logins';
 
 export type DemoStaff = Record<StaffKey, User>;
 
-async function createAuthUser({email, password}: DemoLogin): Promise<string> {
+export async function createAuthUser({
+  email,
+  password,
+}: DemoLogin): Promise<string> {
   const {uid} = await createDevDependencies().auth.createUser({
     email,
     password,

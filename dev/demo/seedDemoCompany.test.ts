@@ -17,7 +17,7 @@ beforeAll(async () => {
 
 test('ticket numbers follow the order of creation', () => {
   expect(tickets.map(({number}) => number)).toEqual(
-    Array.from({length: 20}, (_, index) => index + 1),
+    Array.from({length: 22}, (_, index) => index + 1),
   );
 });
 

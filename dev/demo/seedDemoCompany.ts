@@ -5,6 +5,7 @@ import {DemoClock} from './DemoClock';
 import {
   getDemoLogins,
   getDemoMailboxAddress,
+  getDemoPortalLogin,
   type DemoLogin,
   type StaffKey,
 } from './logins';
@@ -12,12 +13,14 @@ import {seedInvitation, seedOrganisation} from './organisation';
 import {markOlderNotificationsRead} from './notifications';
 import {completeMailSetup, seedReplyTexts} from './mail';
 import {seedSlaPolicy} from './serviceLevels';
+import {seedPortal} from './portal';
 import {seedTickets} from './tickets';
 import {seedTriage} from './triage';
 
 export interface DemoCompany {
   tenantId: string;
   logins: Record<StaffKey, DemoLogin>;
+  portalLogin: DemoLogin;
   mailboxAddress: string;
 }
 
@@ -30,6 +33,7 @@ export async function seedDemoCompany(
   addressSuffix = '',
 ): Promise<DemoCompany> {
   const logins = getDemoLogins(addressSuffix);
+  const portalLogin = getDemoPortalLogin(addressSuffix);
   const mailboxAddress = getDemoMailboxAddress(addressSuffix);
   const clock = new DemoClock();
   clock.setTime({weekdaysAgo: 11, hour: 9, minute: 0});
@@ -42,8 +46,9 @@ export async function seedDemoCompany(
   await seedReplyTexts(tenant, staff);
   await seedTickets({tenant, clock, staff, mailbox, ...customers});
   await seedTriage(tenant, staff);
+  await seedPortal({tenant, clock, staff, mailbox, ...customers}, portalLogin);
   await seedInvitation(tenant, addressSuffix);
   await markOlderNotificationsRead(tenant);
   await completeMailSetup(tenant, mailbox);
-  return {tenantId: tenant.id, logins, mailboxAddress};
+  return {tenantId: tenant.id, logins, portalLogin, mailboxAddress};
 }

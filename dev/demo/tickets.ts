@@ -16,7 +16,7 @@ import {
 const TRIAGE_DELAY_MINUTES = 6;
 const STEP_DELAY_MINUTES = 38;
 
-interface TicketSeedContext extends DemoCustomers {
+export interface TicketSeedContext extends DemoCustomers {
   tenant: TestTenant;
   clock: DemoClock;
   staff: DemoStaff;

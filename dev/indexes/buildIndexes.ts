@@ -56,9 +56,11 @@ function listIndexFields({
   hasRange,
   sumField,
 }: QueryDefinition): IndexField[][] {
-  const {isDepartmentScoped, readableBy} = collectionDefinitions[collection];
+  const {isDepartmentScoped, isCustomerScoped, readableBy} =
+    collectionDefinitions[collection];
   const scopeFields = [
     ...(isDepartmentScoped ? ['departmentId'] : []),
+    ...(isCustomerScoped ? ['customerId'] : []),
     ...(readableBy === 'owner' ? ['ownerId'] : []),
   ];
   const filterFields = [...new Set([...equalityFields, ...scopeFields])]

@@ -29,7 +29,7 @@ runScript(async () => {
     isLan ? '0.0.0.0' : LOOPBACK_HOST,
   );
   console.log('Seeding the demo company and starting the bundlers…');
-  const [{logins}] = await Promise.all([
+  const [{logins, portalLogin}] = await Promise.all([
     seedDemoCompany(),
     startPreviewBundler(addresses),
     startPhoneBundler(addresses, phoneHost),
@@ -37,7 +37,7 @@ runScript(async () => {
   startJobTimers();
 
   const {ports} = addresses;
-  const loginLines = Object.values(logins).map(
+  const loginLines = [...Object.values(logins), portalLogin].map(
     ({role, email}) => `  ${role.padEnd(11)}${email}`,
   );
   console.log(`

@@ -29,7 +29,6 @@ export function buildInvitationPayload(
     email: generateEmail(),
     role: 'technician',
     departmentId: null,
-    customerId: null,
     ...fields,
   };
 }

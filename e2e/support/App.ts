@@ -114,6 +114,13 @@ export class App {
     await expect(this.page.getByRole('tablist')).toBeVisible();
   }
 
+  async signInToPortal(credentials: Credentials): Promise<void> {
+    await this.open();
+    await this.submitCredentials(credentials);
+    await this.enterMailedCode(credentials.email);
+    await expect(this.getText(this.t('portal.question'))).toBeVisible();
+  }
+
   /** Creates a login for `user` and signs in with it. */
   async signInAs(user: User): Promise<void> {
     await this.signIn(await createLogin(user));

@@ -77,6 +77,14 @@ export const actorsByName: Record<string, Actor> = {
   'same department': buildDepartmentMember(DEPARTMENT_ID),
   'other department': buildDepartmentMember('sales'),
   'non-owner': {...buildMember('admin'), ownerId: randomUUID()},
+  'portal of another customer': buildMember('portal', {
+    customerId: 'otherCustomer',
+  }),
+  'portal without a customer': buildMember('portal', {customerId: null}),
+  'revoked portal': {
+    ...buildMember('portal', {active: false}),
+    isMember: false,
+  },
   ...Object.fromEntries(
     roleSchema.options.map(role => [role, buildMember(role)]),
   ),

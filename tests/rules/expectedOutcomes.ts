@@ -1,5 +1,5 @@
 import {canSeeDepartment, hasPermission} from '@servitakt/domain';
-import {DEPARTMENT_ID, type Actor} from './actors';
+import {CUSTOMER_ID, DEPARTMENT_ID, type Actor} from './actors';
 import type {Access} from './row';
 
 /** `filtered` is a permitted list that does not contain the document. */
@@ -16,6 +16,7 @@ function getOutcome(isAllowed: boolean | undefined): Outcome {
 
 function canReadCollection({readableBy}: Access, {user, isMember}: Actor) {
   if (!isMember || readableBy === 'server') return false;
+  if (readableBy === 'accessPortal' && user.customerId === null) return false;
   return readableBy === 'owner' || hasPermission(user.role, readableBy);
 }
 
@@ -25,9 +26,11 @@ export function getExpectedOutcomes(access: Access, actor: Actor): Outcomes {
   const isPersonal = access.readableBy === 'owner';
   const needsScopeFilter =
     isPersonal ||
+    access.isCustomerScoped === true ||
     (access.isDepartmentScoped && user.visibleDepartmentIds !== null);
   const isInScope =
     (!isPersonal || isOwner) &&
+    (!access.isCustomerScoped || user.customerId === CUSTOMER_ID) &&
     (!access.isDepartmentScoped || canSeeDepartment(user, DEPARTMENT_ID));
 
   const canRead = canReadCollection(access, actor);

@@ -6,6 +6,7 @@ export type Access = Pick<
   | 'readableBy'
   | 'isTopLevel'
   | 'isDepartmentScoped'
+  | 'isCustomerScoped'
   | 'isOwnerWritable'
   | 'isOwnerUpdatable'
 >;

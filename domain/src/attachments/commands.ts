@@ -5,7 +5,7 @@ import {attachmentInfoSchema, CHUNK_BYTES} from './attachment';
 export const attachmentCommands = {
   /** The chunks of a file must arrive in order, before the command that refers to the file. */
   uploadAttachmentChunk: {
-    permission: 'workTickets',
+    permission: 'uploadAttachments',
     module: 'tickets',
     payloadSchema: attachmentInfoSchema.pick({id: true, size: true}).extend({
       index: z.number().int().min(0),

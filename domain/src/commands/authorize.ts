@@ -14,8 +14,12 @@ export function findAuthorizationFailure(
   entitlement: Entitlement,
 ): Failure | null {
   if (!hasPermission(role, permission)) return {kind: 'permissionDenied'};
-  if (entitlement.isReadOnly && !isAllowedWhileReadOnly)
-    return {kind: 'readOnly'};
+  if (entitlement.isReadOnly && !isAllowedWhileReadOnly) {
+    // The app explains `readOnly` with the plan, which is internal.
+    return role === 'portal'
+      ? {kind: 'ruleViolated', rule: 'portalReadOnly'}
+      : {kind: 'readOnly'};
+  }
   if (!isModuleInPlan(entitlement.plan, module)) {
     return {kind: 'planRequired', plan: getMinimumPlan(module)};
   }

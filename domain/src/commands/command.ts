@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {attachmentCommands} from '../attachments/commands';
+import {callbackCommands} from '../callbacks/commands';
 import {categoryCommands} from '../categories/commands';
 import {companyCommands} from '../company/commands';
 import {customerCommands} from '../customers/commands';
@@ -11,6 +12,7 @@ import {idSchema, instantSchema} from '../records/fields';
 import {recurringCommands} from '../recurring/commands';
 import {slaCommands} from '../sla/commands';
 import {taskCommands} from '../tasks/commands';
+import {portalCommands} from '../portal/commands';
 import {ticketCommands} from '../tickets/commands';
 import {triageCommands} from '../triage/commands';
 import {workflowCommands} from '../workflow/commands';
@@ -22,6 +24,7 @@ export const MAX_COMMAND_AGE_DAYS = 90;
 
 const commands = {
   ...attachmentCommands,
+  ...callbackCommands,
   ...categoryCommands,
   ...companyCommands,
   ...customerCommands,
@@ -32,6 +35,7 @@ const commands = {
   ...slaCommands,
   ...recurringCommands,
   ...taskCommands,
+  ...portalCommands,
   ...ticketCommands,
   ...triageCommands,
   ...workflowCommands,

@@ -15,6 +15,7 @@ const eventDetailsSchema = z.discriminatedUnion('type', [
     ticketNumber: ticketSchema.shape.number,
   }),
   z.object({type: z.literal('contactAdded')}),
+  z.object({type: z.literal('callbackCreated')}),
 ]);
 export type CustomerEventDetails = z.infer<typeof eventDetailsSchema>;
 

@@ -19,6 +19,7 @@ interface ReplyContext {
 }
 
 function listEntryAddresses(entry: TicketEntry): string[] {
+  if (entry.kind === 'portal') return [entry.from];
   if (entry.kind === 'reply') return [entry.to, ...entry.cc];
   if (
     entry.kind !== 'mail' ||

@@ -41,6 +41,11 @@ const notificationContentSchema = z.discriminatedUnion('kind', [
   }),
   z.object({kind: z.literal('dispatchFailed'), ...ticketLabelShape}),
   z.object({kind: z.literal('trialEnding'), trialEndsAt: instantSchema}),
+  z.object({
+    kind: z.literal('callbackRequested'),
+    authorName: z.string(),
+    customerName: z.string(),
+  }),
   z.object({kind: z.literal('trialEnded')}),
 ]);
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
@@ -75,6 +80,8 @@ export function getNotificationPath({
     case 'trialEnding':
     case 'trialEnded':
       return 'settings/plan';
+    case 'callbackRequested':
+      return 'callbacks';
   }
 }
 

@@ -23,6 +23,7 @@ const kindDefinitions: Record<NotificationKind, KindDefinition> = {
   dispatchFailed: {permission: 'assignTickets', isMailedByDefault: true},
   trialEnding: {permission: 'choosePlan', isMailedByDefault: true},
   trialEnded: {permission: 'choosePlan', isMailedByDefault: true},
+  callbackRequested: {permission: 'assignTickets', isMailedByDefault: true},
 };
 
 /** The user's choices by notification kind. A missing kind has its default. */

@@ -25,12 +25,7 @@ const referenceSchema = z.object({id: idSchema});
 export const organisationCommands = {
   inviteUser: {
     ...userAccess,
-    payloadSchema: invitationFieldsSchema
-      .extend({id: idSchema})
-      .refine(
-        ({role, customerId}) => (role === 'portal') === (customerId !== null),
-        {path: ['customerId']},
-      ),
+    payloadSchema: invitationFieldsSchema.extend({id: idSchema}),
   },
   resendInvitation: {...userAccess, payloadSchema: referenceSchema},
   withdrawInvitation: {

@@ -10,18 +10,21 @@ import {
 
 export const INVITATION_VALIDITY_DAYS = 14;
 
+/** What an admin enters for a colleague. A portal user is invited through their contact. */
 export const invitationFieldsSchema = z.object({
   name: nameSchema,
   email: emailSchema,
-  role: roleSchema.exclude(['reseller']),
+  role: roleSchema.exclude(['reseller', 'portal']),
   departmentId: idSchema.nullable(),
-  /** Set if and only if `role` is `portal`. */
-  customerId: idSchema.nullable(),
 });
 
 /** Deleted once it is accepted, declined or withdrawn. An expired one stays, so that it can be resent. */
 export const invitationSchema = recordSchema.extend({
   ...invitationFieldsSchema.shape,
+  role: roleSchema.exclude(['reseller']),
+  /** This and `contactId` are set if and only if `role` is `portal`. */
+  customerId: idSchema.nullable(),
+  contactId: idSchema.nullable(),
   inviterName: nameSchema,
   expiresAt: instantSchema,
 });

@@ -1,5 +1,6 @@
 import {attachmentQueries} from '../attachments/queries';
 import {auditQueries} from '../audit/queries';
+import {callbackQueries} from '../callbacks/queries';
 import {categoryQueries} from '../categories/queries';
 import {customerQueries} from '../customers/queries';
 import {historyQueries} from '../history/queries';
@@ -10,6 +11,7 @@ import {outboxQueries} from '../outbox/queries';
 import {planQueries} from '../plans/queries';
 import {recurringQueries} from '../recurring/queries';
 import {taskQueries} from '../tasks/queries';
+import {portalQueries} from '../portal/queries';
 import {ticketQueries} from '../tickets/queries';
 import {triageQueries} from '../triage/queries';
 import {workflowQueries} from '../workflow/queries';
@@ -19,6 +21,7 @@ import type {QueryDefinition} from './queryDefinition';
 export const queryCatalog: QueryDefinition[] = [
   attachmentQueries,
   auditQueries,
+  callbackQueries,
   categoryQueries,
   customerQueries,
   historyQueries,
@@ -29,6 +32,7 @@ export const queryCatalog: QueryDefinition[] = [
   planQueries,
   recurringQueries,
   taskQueries,
+  portalQueries,
   ticketQueries,
   triageQueries,
   workflowQueries,

@@ -5,14 +5,15 @@ import {
 } from '../records/collections';
 import type {Filter, RecordQuery} from './queryDefinition';
 
-type Reader = DepartmentScope & {id: string};
+type Reader = DepartmentScope & {id: string; customerId: string | null};
 
 /** Returns the filters that the security rules demand of `reader`. */
 export function getScopeFilters(
   collection: CollectionName,
   reader: Reader,
 ): Filter[] {
-  const {readableBy, isDepartmentScoped} = collectionDefinitions[collection];
+  const {readableBy, isDepartmentScoped, isCustomerScoped} =
+    collectionDefinitions[collection];
   const filters: Filter[] = [];
   if (readableBy === 'owner') {
     filters.push({field: 'ownerId', operator: '==', value: reader.id});
@@ -22,6 +23,13 @@ export function getScopeFilters(
       field: 'departmentId',
       operator: 'in',
       value: reader.visibleDepartmentIds,
+    });
+  }
+  if (isCustomerScoped) {
+    filters.push({
+      field: 'customerId',
+      operator: '==',
+      value: reader.customerId,
     });
   }
   return filters;

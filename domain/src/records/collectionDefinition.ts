@@ -9,6 +9,8 @@ export interface CollectionDefinition {
   isTopLevel?: boolean;
   /** Documents carry `departmentId`, and rules, queries and commands enforce it. */
   isDepartmentScoped?: boolean;
+  /** Documents carry `customerId`, and only the portal users of that customer read them. */
+  isCustomerScoped?: boolean;
   /** The owner writes the document directly. Every other write is a server write. */
   isOwnerWritable?: boolean;
   /** The server creates the document, and the owner may change the fields that the rules name. */

@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import {attachmentCollections} from '../attachments/collections';
 import {auditCollections} from '../audit/auditEntry';
+import {callbackCollections} from '../callbacks/callback';
 import {categoryCollections} from '../categories/category';
 import {commandCollections} from '../commands/receipt';
 import {customerCollections} from '../customers/collections';
@@ -14,6 +15,7 @@ import {outboxCollections} from '../outbox/outboxMail';
 import {recurringCollections} from '../recurring/recurringTicket';
 import {taskCollections} from '../tasks/task';
 import {tenantCollections} from '../tenants/collections';
+import {portalCollections} from '../portal/collections';
 import {ticketCollections} from '../tickets/collections';
 import {triageCollections} from '../triage/collections';
 import {workflowCollections} from '../workflow/workflowStatus';
@@ -22,6 +24,7 @@ import type {CollectionDefinition} from './collectionDefinition';
 const collections = {
   ...attachmentCollections,
   ...auditCollections,
+  ...callbackCollections,
   ...categoryCollections,
   ...commandCollections,
   ...customerCollections,
@@ -35,6 +38,7 @@ const collections = {
   ...tenantCollections,
   ...recurringCollections,
   ...taskCollections,
+  ...portalCollections,
   ...ticketCollections,
   ...triageCollections,
   ...workflowCollections,

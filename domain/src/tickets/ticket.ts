@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {ratingSchema} from '../portal/rating';
 import {
   customerScopeSchema,
   idSchema,
@@ -48,6 +49,8 @@ export const ticketSchema = recordSchema.extend({
   /** The skills of the category. */
   requiredSkills: z.array(z.string()),
   assigneeName: z.string().nullable(),
+  /** Given once by a portal user. */
+  rating: ratingSchema.optional(),
   /** The index of `priority`, for sorting. */
   priorityRank: z.number().int(),
   searchTokens: z.array(z.string()),

@@ -21,7 +21,7 @@ const entrySchema = recordSchema.extend({
   /** Null for a mail and for a change made by the server. */
   authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
-  /** Whether the ticket's customer may read it: a reply, or mail from a verified sender who is not staff. */
+  /** Whether the ticket's customer may read it: a reply, a portal message, or mail from a verified sender who is not staff. */
   isPublic: z.boolean(),
 });
 
@@ -95,6 +95,14 @@ const replyEntrySchema = entrySchema.extend({
 });
 export type ReplyEntry = z.infer<typeof replyEntrySchema>;
 
+/** A message that a portal user wrote. */
+const portalEntrySchema = noteEntrySchema.extend({
+  kind: z.literal('portal'),
+  /** The author's sign-in address. */
+  from: z.string(),
+});
+export type PortalEntry = z.infer<typeof portalEntrySchema>;
+
 const ticketEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('acknowledged'), recipient: z.string()}),
   z.object({type: z.literal('created')}),
@@ -152,6 +160,7 @@ export const ticketEntrySchema = z.discriminatedUnion('kind', [
   noteEntrySchema,
   mailEntrySchema,
   replyEntrySchema,
+  portalEntrySchema,
   historyEntrySchema,
 ]);
 export type TicketEntry = z.infer<typeof ticketEntrySchema>;

@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {connectMailbox} from '@servitakt/dev/mail/connectMailbox';
 import {generateEmail} from '@servitakt/dev/testing/accounts';
-import {createCustomer} from '@servitakt/dev/testing/customerFactories';
+import {
+  createContact,
+  createCustomer,
+} from '@servitakt/dev/testing/customerFactories';
+import {inviteContact} from '@servitakt/dev/testing/portalFactories';
 import {TestClock} from '@servitakt/dev/testing/TestClock';
 import {TestTenant} from '@servitakt/dev/testing/TestTenant';
 import {
@@ -126,11 +130,9 @@ describe('accepting', () => {
 
   test("carries a portal user's customer", async () => {
     const {id: customerId} = await createCustomer(tenant);
+    const contact = await createContact(tenant, customerId, {email});
 
-    await sendAnswer(
-      await inviteUser(tenant, {email, role: 'portal', customerId}),
-      true,
-    );
+    await sendAnswer(await inviteContact(tenant, contact.id), true);
 
     expect(await findMembership()).toMatchObject({role: 'portal', customerId});
   });

@@ -14,6 +14,7 @@ import {
   findAddressViolation,
 } from '../organisation/invitations';
 import {listDepartments} from '../organisation/readOrganisation';
+import {getActiveFields, updateInvitedAccess} from '../portal/accessStatus';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
 import {checkCode, consumeCode, type CodeSubject} from './codeChallenge';
@@ -40,12 +41,13 @@ async function findAnswerableInvitation(
     : invitation;
 }
 
-async function addInvitedUser(
+export async function addInvitedUser(
   records: RecordTransaction,
   userId: string,
   invitation: Invitation,
 ): Promise<User> {
   const {name, email, role, departmentId, customerId} = invitation;
+  await updateInvitedAccess(records, invitation, getActiveFields(userId));
   return addTenantUser(records, {
     id: userId,
     name,

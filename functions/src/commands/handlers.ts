@@ -1,5 +1,6 @@
 import type {CommandType} from '@servitakt/domain';
 import {attachmentHandlers} from '../attachments/handlers';
+import {callbackHandlers} from '../callbacks/handlers';
 import {categoryHandlers} from '../categories/handlers';
 import {companyHandlers} from '../company/handlers';
 import {customerHandlers} from '../customers/handlers';
@@ -10,6 +11,7 @@ import {organisationHandlers} from '../organisation/handlers';
 import {recurringHandlers} from '../recurring/handlers';
 import {slaHandlers} from '../sla/handlers';
 import {taskHandlers} from '../tasks/handlers';
+import {portalHandlers} from '../portal/handlers';
 import {ticketHandlers} from '../tickets/handlers';
 import {triageHandlers} from '../triage/handlers';
 import {workflowHandlers} from '../workflow/handlers';
@@ -17,6 +19,7 @@ import type {CommandHandler} from './CommandContext';
 
 export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
   ...attachmentHandlers,
+  ...callbackHandlers,
   ...categoryHandlers,
   ...companyHandlers,
   ...customerHandlers,
@@ -27,6 +30,7 @@ export const commandHandlers: {[Type in CommandType]: CommandHandler<Type>} = {
   ...slaHandlers,
   ...recurringHandlers,
   ...taskHandlers,
+  ...portalHandlers,
   ...ticketHandlers,
   ...triageHandlers,
   ...workflowHandlers,

@@ -8,6 +8,10 @@ import type {CommandHandler} from '../commands/CommandContext';
 import {recordCustomerEvent} from '../history/recordCustomerEvent';
 import {startLongJob} from '../jobs/longJobs';
 import {
+  revokeContactAccess,
+  revokeCustomerAccesses,
+} from '../portal/revokeAccess';
+import {
   allocateCustomerNumber,
   assertCustomerChangesValid,
 } from './customerChecks';
@@ -51,6 +55,7 @@ const setCustomerArchived: CommandHandler<'setCustomerArchived'> = async (
 ) => {
   const customer = await context.getVisible('customers', id);
   context.records.update('customers', customer, {isArchived});
+  if (isArchived) await revokeCustomerAccesses(context.records, id);
 };
 
 const createContact: CommandHandler<'createContact'> = async (
@@ -89,6 +94,7 @@ const setContactArchived: CommandHandler<'setContactArchived'> = async (
 ) => {
   const contact = await context.getVisible('contacts', id);
   context.records.update('contacts', contact, {isArchived});
+  if (isArchived) await revokeContactAccess(context.records, id);
 };
 
 export const customerHandlers = {

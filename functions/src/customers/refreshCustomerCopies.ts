@@ -12,6 +12,7 @@ import {
   type CollectionName,
   type Ticket,
 } from '@servitakt/domain';
+import {callbackCustomerStep} from '../callbacks/jobSteps';
 import {contactEventTitleStep} from '../history/eventSteps';
 import {defineJobStep, type JobStep} from '../jobs/jobStep';
 import type {RecordTransaction} from '../records/RecordTransaction';
@@ -73,9 +74,18 @@ function defineDepartmentStep(collection: CollectionName): JobStep {
   );
 }
 
-const COLLECTIONS_WITH_OWN_STEP = ['customers', 'contacts', 'tickets'];
+const COLLECTIONS_WITH_OWN_STEP = [
+  'customers',
+  'contacts',
+  'tickets',
+  'callbacks',
+];
 
-export const refreshCustomerNameSteps = [contactStep, ticketStep];
+export const refreshCustomerNameSteps = [
+  contactStep,
+  ticketStep,
+  callbackCustomerStep,
+];
 
 /** Refreshes the names too. A new department-scoped collection is included without a change here. */
 export const refreshCustomerScopeSteps = [

@@ -1,3 +1,4 @@
+import {callbackEventStep} from '../callbacks/jobSteps';
 import {
   refreshContactNameSteps,
   refreshCustomerNameSteps,
@@ -17,6 +18,7 @@ import type {JobStep} from './jobStep';
 /** Stored jobs refer to these names and to the order of their steps. */
 export const stepsByJobType = {
   moveMergedRecords: moveMergedRecordsSteps,
+  refreshCallbackEvent: [callbackEventStep],
   refreshContactName: refreshContactNameSteps,
   refreshCustomerName: refreshCustomerNameSteps,
   refreshCustomerScope: refreshCustomerScopeSteps,

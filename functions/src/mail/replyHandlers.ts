@@ -12,6 +12,7 @@ import {
 import {attachUploads} from '../attachments/attachments';
 import type {CommandHandler} from '../commands/CommandContext';
 import {queueTicketMails} from '../outbox/outbox';
+import {createPortalReply, notifyPortalContact} from '../portal/replyNotices';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {stopResponseClock} from '../sla/stopResponseClock';
 import {
@@ -27,15 +28,14 @@ const MAX_REFERENCE_COUNT = 10;
 async function chooseMailbox(
   records: RecordTransaction,
   preferredId: string | null | undefined,
-): Promise<Mailbox> {
+): Promise<Mailbox | undefined> {
   const mailboxes = await records.listAll(buildQuery(mailQueries.mailboxes));
-  const mailbox = mailboxes.find(({id}) => id === preferredId) ?? mailboxes[0];
-  assertRule('mailboxMissing', mailbox !== undefined);
-  return mailbox;
+  return mailboxes.find(({id}) => id === preferredId) ?? mailboxes[0];
 }
 
 function hasMessageId(entry: TicketEntry): entry is MailEntry | ReplyEntry {
-  return entry.kind === 'mail' || entry.kind === 'reply';
+  // A reply that only the portal carried has none.
+  return 'messageId' in entry && entry.messageId !== '';
 }
 
 /** The one place where a person answers a ticket. No automatic mail creates an entry of kind `reply`. */
@@ -57,6 +57,11 @@ export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
   ]);
   const earlierMails = publicEntries.filter(hasMessageId).reverse();
   const mailbox = await chooseMailbox(records, earlierMails.at(-1)?.mailboxId);
+  stopResponseClock(records, ticket);
+  if (!mailbox) {
+    await createPortalReply(context, ticket, payload);
+    return;
+  }
   const messageId = buildMessageId(id, mailbox);
   const entry = records.create('ticketEntries', {
     ...buildReplyEntry({id, ticket, author: caller}, payload),
@@ -69,7 +74,7 @@ export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
       .filter(reference => !isDerivedMessageId(reference)),
   });
   await attachUploads(records, attachments, caller.id, entry);
-  stopResponseClock(records, ticket);
+  await notifyPortalContact(context, ticket, payload);
   new ThreadIndex(records).addMail(messageId, ticketId, [to, ...cc]);
   queueTicketMails(records, 'reply', [id]);
 };
@@ -83,6 +88,7 @@ export const retryTicketReply: CommandHandler<'retryTicketReply'> = async (
   if (entry.kind !== 'reply') throw new FailureError({kind: 'notFound'});
   if (entry.deliveryStatus !== 'failed') return;
   const mailbox = await chooseMailbox(records, entry.mailboxId);
+  assertRule('mailboxMissing', mailbox !== undefined);
   records.update('ticketEntries', entry, {
     mailboxId: mailbox.id,
     deliveryStatus: 'sending',

@@ -72,6 +72,11 @@ function buildHeadline(content: NotificationContent): Texts {
         de: `Ihre Testphase endet am ${formatDay(content.trialEndsAt, 'de-DE')}`,
         en: `Your trial ends on ${formatDay(content.trialEndsAt, 'en-GB')}`,
       };
+    case 'callbackRequested':
+      return {
+        de: `${content.authorName} bittet um Rückruf`,
+        en: `${content.authorName} asks for a callback`,
+      };
     case 'trialEnded':
       return {de: 'Ihre Testphase ist abgelaufen', en: 'Your trial has ended'};
   }
@@ -95,7 +100,10 @@ export function buildAlertMail(
     subject: ticketLabel ? `${headline}: ${ticketLabel}` : headline,
     text: [
       `${headline}.`,
-      ticketLabel ?? PLAN_HINT[language],
+      ticketLabel ??
+        ('customerName' in content
+          ? content.customerName
+          : PLAN_HINT[language]),
       `${LINK_LABEL[language]}: servitakt://${getNotificationPath(notification)}`,
       FOOTER[language],
     ].join('\n\n'),

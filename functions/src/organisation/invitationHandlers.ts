@@ -5,8 +5,10 @@ import {
   FailureError,
   INVITATION_VALIDITY_DAYS,
   organisationQueries,
+  type Draft,
+  type Invitation,
 } from '@servitakt/domain';
-import type {CommandHandler} from '../commands/CommandContext';
+import type {CommandContext, CommandHandler} from '../commands/CommandContext';
 import {queueMail} from '../outbox/outbox';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {buildInvitationMail} from './invitationMail';
@@ -22,25 +24,39 @@ async function assertAddressAvailable(
   if (rule) throw new FailureError({kind: 'ruleViolated', rule});
 }
 
-const inviteUser: CommandHandler<'inviteUser'> = async (context, payload) => {
-  const {records, caller, tenant} = context;
-  const {id, email, departmentId, customerId} = payload;
-  const [invitations] = await Promise.all([
+export async function createInvitation(
+  {records, caller, tenant}: CommandContext,
+  fields: Omit<Draft<Invitation>, 'inviterName' | 'expiresAt'>,
+): Promise<Invitation> {
+  const {id, email} = fields;
+  const [matches] = await Promise.all([
     records.listAll(
       buildQuery(organisationQueries.invitationMatches, {equals: {email}}),
     ),
     assertAddressAvailable(records, email),
-    context.getVisibleOrNull('departments', departmentId),
-    context.getVisibleOrNull('customers', customerId),
   ]);
-  assertRule('addressAlreadyInvited', invitations.length === 0);
+  // A list does not see that this transaction has deleted a contact's earlier invitation.
+  const invitations = await Promise.all(
+    matches.map(match => records.find('invitations', match.id)),
+  );
+  assertRule('addressAlreadyInvited', !invitations.some(Boolean));
   const invitation = records.create('invitations', {
-    ...payload,
+    ...fields,
     inviterName: caller.name,
     expiresAt: records.now + VALIDITY_MS,
   });
   records.create('invitationAddresses', {id, email});
   queueMail(records, buildInvitationMail(invitation, tenant));
+  return invitation;
+}
+
+const inviteUser: CommandHandler<'inviteUser'> = async (context, payload) => {
+  await context.getVisibleOrNull('departments', payload.departmentId);
+  await createInvitation(context, {
+    ...payload,
+    customerId: null,
+    contactId: null,
+  });
 };
 
 const resendInvitation: CommandHandler<'resendInvitation'> = async (

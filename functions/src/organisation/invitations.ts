@@ -5,6 +5,7 @@ import {
   type Invitation,
   type Rule,
 } from '@servitakt/domain';
+import {INACTIVE_FIELDS, updateInvitedAccess} from '../portal/accessStatus';
 import type {RecordTransaction} from '../records/RecordTransaction';
 
 /** Returns the rule that keeps `email` from becoming a sign-in address of the tenant, or null. */
@@ -34,4 +35,5 @@ export async function deleteInvitation(
     'invitationAddresses',
     await records.get('invitationAddresses', invitation.id),
   );
+  await updateInvitedAccess(records, invitation, INACTIVE_FIELDS);
 }

@@ -1,6 +1,7 @@
 import {
   assertRule,
   ASSIGNABLE_ROLES,
+  FailureError,
   isAssignable,
   isLastAdmin,
   NO_DEPARTMENT,
@@ -12,6 +13,16 @@ import {startLongJob} from '../jobs/longJobs';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {listDepartments, listStaff} from './readOrganisation';
 import {refreshUserScope, revokeSessions} from './userAccess';
+
+/** A portal user counts as missing: their access is managed through their contact. */
+async function getStaffUser(
+  records: RecordTransaction,
+  id: string,
+): Promise<User> {
+  const user = await records.get('users', id);
+  if (user.role === 'portal') throw new FailureError({kind: 'notFound'});
+  return user;
+}
 
 async function assertNotLastAdmin(
   records: RecordTransaction,
@@ -52,7 +63,7 @@ const deactivateUser: CommandHandler<'deactivateUser'> = async (
   {records},
   {id, successorId},
 ) => {
-  const user = await records.get('users', id);
+  const user = await getStaffUser(records, id);
   await assertNotLastAdmin(records, user);
   if (successorId) {
     const successor = await records.get('users', successorId);
@@ -70,7 +81,7 @@ const reactivateUser: CommandHandler<'reactivateUser'> = async (
   {records},
   {id},
 ) => {
-  const user = await records.get('users', id);
+  const user = await getStaffUser(records, id);
   records.update('users', user, {active: true, successorId: null});
 };
 

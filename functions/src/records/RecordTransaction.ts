@@ -21,6 +21,7 @@ import {
 } from 'firebase-admin/firestore';
 import {selectPrimaryChanges} from '../audit/selectPrimaryChanges';
 import {writeWorkloads} from '../dispatch/writeWorkloads';
+import {projectChange, type ProjectedCollection} from '../portal/projectChange';
 import {
   buildAuditEntry,
   type Actor,
@@ -29,10 +30,10 @@ import {
 import {buildFirestoreQuery, decodeRecord} from './firestoreQuery';
 import type {NumberAllocator} from './NumberAllocator';
 
-/** Audit entries are append-only, counters change through `allocateNumber`, and workloads follow the tickets. */
+/** Audit entries are append-only, counters change through `allocateNumber`, and workloads and projections follow their source. */
 type WritableCollection = Exclude<
   CollectionName,
-  'auditEntries' | 'counters' | 'workloads'
+  'auditEntries' | 'counters' | 'workloads' | ProjectedCollection
 >;
 
 interface TransactionSetup {
@@ -203,12 +204,15 @@ export class RecordTransaction {
     }
   }
 
-  /** Hands the buffered writes to Firestore, with one audit entry per changed record. */
+  /** Hands the buffered writes to Firestore, with the portal's projections and one audit entry per changed record. */
   flush(cause: string): void {
     const changes = [...this.changes.values()].filter(
       ({before, after}) => before ?? after,
     );
-    for (const change of changes) this.writeChange(change);
+    for (const change of changes) {
+      this.writeChange(change);
+      this.writeProjection(change);
+    }
     writeWorkloads(this.setup, changes);
 
     const auditedChanges = changes.filter(
@@ -248,6 +252,16 @@ export class RecordTransaction {
     } else {
       transaction.create(reference, encodeFields(after));
     }
+  }
+
+  private writeProjection(change: RecordChange): void {
+    const write = projectChange(change);
+    if (!write) return;
+    const {firestore, transaction} = this.setup;
+    const reference = firestore.doc(this.getPath(write.collection, change.id));
+    if (write.document)
+      transaction.set(reference, encodeFields(write.document));
+    else transaction.delete(reference);
   }
 
   /** Keeps the first `before`, so that several changes to one record form one write. */

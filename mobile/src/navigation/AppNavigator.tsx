@@ -1,6 +1,13 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {AuditEntryScreen, AuditLogScreen} from '@app/features/audit';
+import {
+  CallbackConvertScreen,
+  CallbackCreateScreen,
+  CallbackDetailScreen,
+  CallbackEditScreen,
+  CallbacksScreen,
+} from '@app/features/callbacks';
 import {CompanyScreen, HolidaysScreen} from '@app/features/company';
 import {
   ContactDetailScreen,
@@ -133,6 +140,23 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen
         name="CustomerDetail"
         component={CustomerDetailScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen name="Callbacks" component={CallbacksScreen} />
+      <Stack.Screen name="CallbackCreate" component={CallbackCreateScreen} />
+      <Stack.Screen
+        name="CallbackDetail"
+        component={CallbackDetailScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="CallbackEdit"
+        component={CallbackEditScreen}
+        getId={getRouteId}
+      />
+      <Stack.Screen
+        name="CallbackConvert"
+        component={CallbackConvertScreen}
         getId={getRouteId}
       />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -8,13 +8,15 @@ import {
 import type {ReactElement} from 'react';
 import {AuthNavigator} from '@app/features/auth';
 import {PlanPromptHost} from '@app/features/plans';
+import {usePermission} from '@app/providers/AccountContext';
 import {AccountProvider} from '@app/providers/AccountProvider';
 import {SyncProvider} from '@app/providers/SyncProvider';
 import {useSessionStore} from '@app/store/session.store';
 import {useTheme} from '@app/theme';
 import {AppNavigator} from './AppNavigator';
 import {BackgroundTasks} from './BackgroundTasks';
-import {linking} from './linking';
+import {linking, portalLinking} from './linking';
+import {PortalNavigator} from './PortalNavigator';
 
 const DOCUMENT_TITLE = {enabled: false};
 
@@ -29,6 +31,29 @@ function useNavigationTheme(): NavigationTheme {
       card: colors.surface,
     },
   };
+}
+
+function SignedInNavigator(): ReactElement {
+  const theme = useNavigationTheme();
+  const isPortal = usePermission('accessPortal');
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={isPortal ? portalLinking : linking}
+      documentTitle={DOCUMENT_TITLE}>
+      <PortalProvider>
+        {isPortal ? (
+          <PortalNavigator />
+        ) : (
+          <>
+            <AppNavigator />
+            <BackgroundTasks />
+            <PlanPromptHost />
+          </>
+        )}
+      </PortalProvider>
+    </NavigationContainer>
+  );
 }
 
 export function RootNavigator(): ReactElement {
@@ -47,16 +72,7 @@ export function RootNavigator(): ReactElement {
   return (
     <SyncProvider session={session}>
       <AccountProvider>
-        <NavigationContainer
-          theme={theme}
-          linking={linking}
-          documentTitle={DOCUMENT_TITLE}>
-          <PortalProvider>
-            <AppNavigator />
-            <BackgroundTasks />
-            <PlanPromptHost />
-          </PortalProvider>
-        </NavigationContainer>
+        <SignedInNavigator />
       </AccountProvider>
     </SyncProvider>
   );

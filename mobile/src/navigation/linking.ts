@@ -26,6 +26,11 @@ export const linking: LinkingOptions<StackRoutes> = {
       RecurringEdit: 'recurring/:templateId',
       CustomerCreate: 'customers/new',
       CustomerDetail: 'customers/:customerId',
+      Callbacks: 'callbacks',
+      CallbackCreate: 'callbacks/new',
+      CallbackDetail: 'callbacks/:callbackId',
+      CallbackEdit: 'callbacks/:callbackId/edit',
+      CallbackConvert: 'callbacks/:callbackId/ticket',
       Notifications: 'notifications',
       NotificationSettings: 'settings/notifications',
       Plan: 'settings/plan',
@@ -60,6 +65,20 @@ export const linking: LinkingOptions<StackRoutes> = {
       MailboxEdit: 'settings/mailboxes/:mailboxId',
       CannedReplies: 'settings/canned-replies',
       Signature: 'settings/signature',
+      Sync: 'sync',
+    },
+  },
+};
+
+export const portalLinking: LinkingOptions<StackRoutes> = {
+  prefixes: linking.prefixes,
+  config: {
+    initialRouteName: 'PortalHome',
+    screens: {
+      PortalHome: '',
+      PortalTicketCreate: 'tickets/new',
+      PortalTicket: 'tickets/:ticketId',
+      Profile: 'settings/profile',
       Sync: 'sync',
     },
   },

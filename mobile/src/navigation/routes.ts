@@ -31,6 +31,14 @@ export type StackRoutes = {
   RecurringCreate: undefined;
   RecurringEdit: {templateId: string};
   CustomerDetail: {customerId: string};
+  Callbacks: undefined;
+  CallbackCreate: undefined;
+  CallbackDetail: {callbackId: string};
+  CallbackEdit: {callbackId: string};
+  CallbackConvert: {callbackId: string};
+  PortalHome: undefined;
+  PortalTicket: {ticketId: string};
+  PortalTicketCreate: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
   Plan: undefined;

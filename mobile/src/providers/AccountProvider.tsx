@@ -17,9 +17,16 @@ export function AccountProvider({
   const {session} = useSyncClient();
   const endSession = useEndSession();
   const users = useSource(buildRecordSource('users', session.userId));
-  const tenants = useSource(buildRecordSource('tenants', session.tenantId));
   const [user] = users.rows;
+  const isPortal = user?.role === 'portal';
+  const tenants = useSource(
+    user && !isPortal ? buildRecordSource('tenants', session.tenantId) : null,
+  );
+  const portalTenants = useSource(
+    isPortal ? buildRecordSource('portalTenants', session.tenantId) : null,
+  );
   const [tenant] = tenants.rows;
+  const [portalTenant] = portalTenants.rows;
 
   const isRevoked =
     users.status === 'forbidden' ||
@@ -37,19 +44,19 @@ export function AccountProvider({
     [backend, session, endSession],
   );
 
-  const account = useMemo(
-    () => (user && tenant ? {user, tenant} : null),
-    [user, tenant],
-  );
+  const account = useMemo(() => {
+    if (user && tenant) return {user, tenant};
+    return user && portalTenant ? {user, portalTenant} : null;
+  }, [user, tenant, portalTenant]);
   if (account)
     return <AccountContext value={account}>{children}</AccountContext>;
 
-  const isUnavailable = [users, tenants].some(
+  const sources = [users, tenants, portalTenants];
+  const isUnavailable = sources.some(
     ({status}) => status === 'offline' || status === 'failed',
   );
   const retry = (): void => {
-    users.retry();
-    tenants.retry();
+    for (const source of sources) source.retry();
   };
   return <LaunchView onRetry={isUnavailable ? retry : undefined} />;
 }

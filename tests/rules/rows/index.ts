@@ -9,6 +9,7 @@ import {dispatchRows} from './dispatch';
 import {mailRows} from './mail';
 import {notificationRows} from './notifications';
 import {organisationRows} from './organisation';
+import {portalRows} from './portal';
 import {tenantRows} from './tenants';
 import {ticketRows} from './tickets';
 import {triageRows} from './triage';
@@ -25,6 +26,7 @@ export const rowsByCollection: Rows = {
   ...mailRows,
   ...notificationRows,
   ...organisationRows,
+  ...portalRows,
   ...tenantRows,
   ...ticketRows,
   ...triageRows,

@@ -16,6 +16,8 @@ interface Props {
   title: string;
   /** A tab's header leads to Home; any other leads back. */
   isTab?: boolean;
+  /** The first screen of a navigator without tabs, which has nowhere to lead. */
+  isRoot?: boolean;
   actions?: ReactNode;
   /** Sits on the gradient below the title, such as a search field. */
   headerContent?: ReactNode;
@@ -25,6 +27,7 @@ interface Props {
 export function Screen({
   title,
   isTab = false,
+  isRoot = false,
   actions,
   headerContent,
   children,
@@ -37,13 +40,14 @@ export function Screen({
     <View style={styles.screen}>
       <HeaderSurface>
         <View style={styles.bar}>
-          {isTab ? (
+          {isTab && (
             <IconButton
               icon={House}
               label={t('navigation.home')}
               onPress={() => navigation.navigate('Tabs', {screen: 'Home'})}
             />
-          ) : (
+          )}
+          {!isTab && !isRoot && (
             <IconButton
               icon={ChevronLeft}
               label={t('common.back')}
@@ -55,7 +59,7 @@ export function Screen({
             color="onHeader"
             role="heading"
             numberOfLines={1}
-            style={styles.title}>
+            style={[styles.title, isRoot && styles.rootTitle]}>
             {title}
           </Text>
           {actions}

@@ -14,6 +14,7 @@ export const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: 5,
   },
   title: {flex: 1, marginLeft: 6},
+  rootTitle: {marginLeft: 11},
   headerContent: {paddingHorizontal: space.md, paddingBottom: space.sm},
   body: {flex: 1},
   scrollContent: {

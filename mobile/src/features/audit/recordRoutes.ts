@@ -15,7 +15,10 @@ export function getRecordRoute(entity: string, id: string): Route | null {
       return ['RecurringEdit', {templateId: id}];
     case 'customers':
       return ['CustomerDetail', {customerId: id}];
+    case 'callbacks':
+      return ['CallbackDetail', {callbackId: id}];
     case 'contacts':
+    case 'portalAccesses':
       return ['ContactDetail', {contactId: id}];
     case 'users':
       return ['UserDetail', {userId: id}];

@@ -3,6 +3,7 @@ import type {CustomerEvent} from '@servitakt/domain';
 import type {TFunction} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {Tone} from '@app/theme';
@@ -44,6 +45,15 @@ export function presentEvent(
         ],
         openAction: CommonActions.navigate('TicketDetail', {
           ticketId: subjectId,
+        }),
+      };
+    case 'callbackCreated':
+      return {
+        icon: PhoneCall,
+        tone: 'info',
+        captions: [t('callbacks.callback'), actorName],
+        openAction: CommonActions.navigate('CallbackDetail', {
+          callbackId: subjectId,
         }),
       };
     case 'contactAdded':

@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Reply from 'lucide-react-native/icons/reply';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -24,4 +25,5 @@ export const KIND_APPEARANCE: Record<
   dispatchFailed: {icon: UserX, tone: 'warning'},
   trialEnding: {icon: Hourglass, tone: 'progress'},
   trialEnded: {icon: Lock, tone: 'danger'},
+  callbackRequested: {icon: PhoneCall, tone: 'warning'},
 };

@@ -16,6 +16,7 @@ const COLLECTION_BY_FIELD: Record<string, CollectionName> = {
 
 /** The translation group that names each value of an enum. A key is `field` or `collection.field`. */
 const GROUP_BY_FIELD: Record<string, string> = {
+  accessStatus: 'portal.accessStatuses',
   billingMode: 'records.billingModes',
   color: 'workflow.colors',
   excludedHolidays: 'company.holidayNames',

@@ -4,6 +4,7 @@ import {
   type CustomHoliday,
   type LabelledPhone,
   type Mailbox,
+  type Rating,
   type Site,
   type SlaPolicy,
   type WorkingHours,
@@ -58,6 +59,10 @@ const FORMATTER_BY_FIELD: Record<string, ValueFormatter> = {
   connection: formatConnection,
   customHolidays: formatCustomHolidays,
   order: (index: number) => String(index + 1),
+  rating: ({starCount, comment}: Rating, t) =>
+    [t('portal.stars', {count: starCount}), comment]
+      .filter(Boolean)
+      .join(' · '),
   sites: (sites: Site[]) => sites.map(formatSite).join('\n'),
   slaPolicy: (policy: SlaPolicy, t) => describeSlaPolicy(t, policy),
   workingHours: (hours: WorkingHours, t) => describeWorkingHours(t, hours),

@@ -1,5 +1,6 @@
 export {AssigneeSheet} from './components/assignee-sheet';
 export {PrioritySheet} from './components/priority-sheet';
+export {TicketForm} from './components/ticket-form';
 export {TicketList} from './components/ticket-list';
 export {TicketPrefetch} from './components/ticket-prefetch';
 export {TicketRow} from './components/ticket-row';

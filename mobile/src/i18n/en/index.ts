@@ -2,6 +2,7 @@ import attachments from './attachments.json';
 import audit from './audit.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
+import callbacks from './callbacks.json';
 import common from './common.json';
 import company from './company.json';
 import customers from './customers.json';
@@ -17,6 +18,7 @@ import organisation from './organisation.json';
 import notifications from './notifications.json';
 import plans from './plans.json';
 import permissions from './permissions.json';
+import portal from './portal.json';
 import records from './records.json';
 import recurring from './recurring.json';
 import search from './search.json';
@@ -36,6 +38,7 @@ export const en: typeof de = {
   audit,
   auth,
   calendar,
+  callbacks,
   common,
   company,
   customers,
@@ -51,6 +54,7 @@ export const en: typeof de = {
   notifications,
   plans,
   permissions,
+  portal,
   records,
   recurring,
   search,

@@ -2,7 +2,6 @@ import {
   commandDefinitions,
   FailureError,
   findAuthorizationFailure,
-  getEntitlement,
   parseCommandPayload,
   type CommandType,
   type Failure,
@@ -11,7 +10,10 @@ import {
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@app/components/toast-host/showToast';
 import {describeFailure} from '@app/i18n/describeFailure';
-import {useAccount} from '@app/providers/AccountContext';
+import {
+  getAccountEntitlement,
+  useAnyAccount,
+} from '@app/providers/AccountContext';
 import {showPlanPrompt} from '@app/store/planPrompt.store';
 
 interface CommandCheck {
@@ -25,13 +27,13 @@ interface CommandCheck {
 
 export function useCommandCheck(): CommandCheck {
   const {t} = useTranslation();
-  const {user, tenant} = useAccount();
+  const account = useAnyAccount();
   return {
     checkCommand: (type, payload) => {
       const failure = findAuthorizationFailure(
         commandDefinitions[type],
-        user.role,
-        getEntitlement(tenant, Date.now()),
+        account.user.role,
+        getAccountEntitlement(account, Date.now()),
       );
       if (failure) throw new FailureError(failure);
       return parseCommandPayload(type, payload);

@@ -9,6 +9,7 @@ import {ListRow, RowGroup, ValueRow} from '@app/components/list-row';
 import {MissingRecordScreen} from '@app/components/load-state/MissingRecordScreen';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {describeCustomer, useContactCommands} from '@app/features/customers';
+import {PortalAccessCard} from '@app/features/portal';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useRecord} from '@app/sync';
 import {ArchiveButton} from '../components/archive-button';
@@ -77,6 +78,7 @@ export function ContactDetailScreen({
               ),
           )}
         </RowGroup>
+        <PortalAccessCard contact={contact} isArchived={isArchived ?? false} />
         {site && <SiteCard site={site} />}
         <ArchiveButton
           record={contact}

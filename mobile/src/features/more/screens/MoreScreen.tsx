@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
@@ -13,6 +14,7 @@ import {ListRow, RowGroup} from '@app/components/list-row';
 import {Screen, ScrollBody} from '@app/components/screen';
 import {Section} from '@app/components/section';
 import {Tile, TileGrid} from '@app/components/tile-grid';
+import {OPEN_CALLBACKS_QUERY} from '@app/features/callbacks';
 import {ALL_CUSTOMERS_QUERY} from '@app/features/customers';
 import {ModuleTile} from '@app/features/plans';
 import {OPEN_TICKETS_QUERY} from '@app/features/tickets';
@@ -25,6 +27,7 @@ export function MoreScreen(): ReactElement {
   const {user, tenant} = useAccount();
   const canReadAuditLog = usePermission('readAuditLog');
   const openTickets = useTotals(OPEN_TICKETS_QUERY);
+  const openCallbacks = useTotals(OPEN_CALLBACKS_QUERY);
   const customers = useTotals(ALL_CUSTOMERS_QUERY);
   const unsentCount = useQueueEntries().length;
 
@@ -69,6 +72,13 @@ export function MoreScreen(): ReactElement {
               label={t('navigation.time')}
               caption={t('more.timeCaption')}
               onPress={() => navigation.navigate('Tabs', {screen: 'Time'})}
+            />
+            <Tile
+              icon={PhoneCall}
+              tone="success"
+              label={t('callbacks.title')}
+              caption={t('more.openCount', {total: formatCount(openCallbacks)})}
+              onPress={() => navigation.navigate('Callbacks')}
             />
           </TileGrid>
         </Section>

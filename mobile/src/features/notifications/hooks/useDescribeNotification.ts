@@ -45,6 +45,13 @@ export function useDescribeNotification(): (
           }),
           body: t('notifications.choosePlan'),
         };
+      case 'callbackRequested':
+        return {
+          title: t('notifications.titles.callbackRequested', {
+            name: content.authorName,
+          }),
+          body: content.customerName,
+        };
       case 'trialEnded':
         return {
           title: t('plans.trialEnded'),

@@ -27,7 +27,6 @@ export function UserInviteScreen(): ReactElement {
     email: '',
     role: 'technician',
     departmentId: null,
-    customerId: null,
   });
   const {control} = form;
   const role = useController({control, name: 'role'}).field;

@@ -13,16 +13,18 @@ import {Section} from '@app/components/section';
 import {SegmentedControl} from '@app/components/segmented-control';
 import {ConfirmSheet} from '@app/components/sheet/ConfirmSheet';
 import {useToggle} from '@app/hooks/useToggle';
-import {useAccount} from '@app/providers/AccountContext';
+import {useAnyAccount} from '@app/providers/AccountContext';
 import {useDisplayStore} from '@app/store/display.store';
 import {useOnlineCommand} from '@app/sync';
 import {NameSheet} from '../components/name-sheet';
 import {PasswordSheet} from '../components/password-sheet';
+import {SignOutButton} from '../components/sign-out-button';
 import {useSavePreferences} from '../hooks/usePreferences';
 
 export function ProfileScreen(): ReactElement {
   const {t} = useTranslation();
-  const {user, tenant} = useAccount();
+  const account = useAnyAccount();
+  const {user} = account;
   const {language, theme} = useDisplayStore();
   const savePreferences = useSavePreferences();
   const runCommand = useOnlineCommand();
@@ -42,7 +44,15 @@ export function ProfileScreen(): ReactElement {
           <ValueRow label={t('settings.role')}>
             {t(`common.roles.${user.role}`)}
           </ValueRow>
-          <ValueRow label={t('settings.company')}>{tenant.name}</ValueRow>
+          {'tenant' in account ? (
+            <ValueRow label={t('settings.company')}>
+              {account.tenant.name}
+            </ValueRow>
+          ) : (
+            <ValueRow label={t('portal.provider')}>
+              {account.portalTenant.name}
+            </ValueRow>
+          )}
         </RowGroup>
         <Section title={t('settings.display')}>
           <Field label={t('records.fields.language')}>
@@ -84,6 +94,7 @@ export function ProfileScreen(): ReactElement {
             />
           </RowGroup>
         </Section>
+        {user.role === 'portal' && <SignOutButton />}
       </ScrollBody>
       {nameChange.isOpen && <NameSheet onClose={nameChange.close} />}
       {passwordChange.isOpen && (

@@ -33,15 +33,24 @@ function hasContent({body, attachments}: MessageDraft): boolean {
   return body.trim() !== '' || attachments.length > 0;
 }
 
-function useReplyDefaults({id, contactId, requesterEmail}: Ticket): {
-  hasMailbox: boolean;
+function useReplyDefaults({id, contactId, requesterEmail, source}: Ticket): {
+  /** A mailbox or the portal can carry the reply. */
+  hasChannel: boolean;
   recipients: Recipients | null;
 } {
   const mailboxes = useRecords(MAILBOXES_QUERY).rows;
   const entries = useRecords(buildThreadQuery(id)).rows;
   const contactEmail = useRecord('contacts', contactId).record?.email ?? null;
+  const access = useRecord(
+    'portalAccesses',
+    mailboxes.length > 0 ? null : contactId,
+  ).record;
   return {
-    hasMailbox: mailboxes.length > 0,
+    hasChannel:
+      mailboxes.length > 0 ||
+      source === 'portal' ||
+      access?.accessStatus === 'active' ||
+      entries.some(({kind}) => kind === 'portal'),
     recipients: getDefaultRecipients({
       entries,
       contactEmail,
@@ -64,7 +73,7 @@ export function useComposer(ticket: Ticket): ComposerState {
   /** Picked files can arrive after the user has typed on. */
   const latestDraft = useRef<MessageDraft>(undefined);
   const defaultMode =
-    defaults.hasMailbox && defaults.recipients ? 'reply' : 'note';
+    defaults.hasChannel && defaults.recipients ? 'reply' : 'note';
   const draft: MessageDraft = draftJson
     ? (JSON.parse(draftJson) as MessageDraft)
     : (emptyDraft ?? {
@@ -84,7 +93,7 @@ export function useComposer(ticket: Ticket): ComposerState {
 
   function findObstacle(): ComposerState['obstacle'] {
     if (draft.mode === 'note') return null;
-    if (!defaults.hasMailbox) return 'noMailbox';
+    if (!defaults.hasChannel) return 'noMailbox';
     return recipients ? null : 'noRecipient';
   }
 

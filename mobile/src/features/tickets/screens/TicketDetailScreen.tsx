@@ -7,6 +7,7 @@ import {Screen, ScrollBody} from '@app/components/screen';
 import {SegmentedControl} from '@app/components/segmented-control';
 import {TaskComposer, TaskList, useTaskTabLabel} from '@app/features/tasks';
 import {TicketMenu, TriageStatus} from '@app/features/triage';
+import {RatingCard} from '@app/components/star-rating';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useRecord} from '@app/sync';
 import {Composer} from '../components/composer';
@@ -62,6 +63,7 @@ export function TicketDetailScreen({
         {isActive && ticket.customerId === null && ticket.requesterEmail && (
           <UnknownSender ticket={ticket} email={ticket.requesterEmail} />
         )}
+        {ticket.rating && <RatingCard rating={ticket.rating} />}
         <SegmentedControl
           options={TABS.map(value => ({
             value,

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,9 +20,9 @@ export function QuickActionSheet({
   const canCreateCustomer = usePermission('manageCustomers');
   const customerCreation = useToggle();
 
-  function openTicketForm(): void {
+  function openForm(route: 'TicketCreate' | 'CallbackCreate'): void {
     onClose();
-    navigation.navigate('TicketCreate');
+    navigation.navigate(route);
   }
 
   if (customerCreation.isOpen) {
@@ -41,7 +42,13 @@ export function QuickActionSheet({
           icon={Ticket}
           tone="info"
           label={t('tickets.ticket')}
-          onPress={openTicketForm}
+          onPress={() => openForm('TicketCreate')}
+        />
+        <Tile
+          icon={PhoneCall}
+          tone="warning"
+          label={t('callbacks.callback')}
+          onPress={() => openForm('CallbackCreate')}
         />
         {canCreateCustomer && (
           <Tile

@@ -1,20 +1,15 @@
 import type {Ticket} from '@servitakt/domain';
-import Camera from 'lucide-react-native/icons/camera';
-import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BottomBar} from '@app/components/bottom-bar';
 import {IconButton} from '@app/components/icon-button';
-import {Input} from '@app/components/input';
+import {MessageInput} from '@app/components/message-input';
 import {Row} from '@app/components/row';
-import {Touchable} from '@app/components/touchable';
 import {AttachmentList, AttachSheet} from '@app/features/attachments';
 import {CannedReplyPickerSheet} from '@app/features/mail';
 import {useToggle} from '@app/hooks/useToggle';
-import {useTheme} from '@app/theme';
 import {useComposer} from '../../hooks/useComposer';
 import {Audience, MissingMailboxNotice} from './Audience';
 import {ModeButton} from './ModeButton';
@@ -43,7 +38,6 @@ export function Composer({
 }): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {colors, tones} = useTheme();
   const composer = useComposer(ticket);
   const {mode, body, attachments, obstacle, hasContent, changeDraft} = composer;
   const [isStarted, setIsStarted] = useState(false);
@@ -83,37 +77,19 @@ export function Composer({
           attachments={attachments}
           onChange={remaining => changeDraft({attachments: remaining})}
         />
-        <Row style={styles.inputRow}>
-          {!isExpanded && modeButton}
-          <View style={[styles.field, isNote && styles.noteSurface]}>
-            <Input
-              multiline
-              aria-label={t(textKeys.field)}
-              placeholder={t(textKeys.placeholder)}
-              value={body}
-              onChangeText={text => changeDraft({body: text})}
-              onFocus={() => setIsStarted(true)}
-              style={styles.input}
-            />
-            <IconButton
-              icon={Camera}
-              label={t('attachments.attach')}
-              color="secondaryText"
-              onPress={attachSheet.open}
-            />
-          </View>
-          <Touchable
-            aria-label={t(textKeys.send)}
-            disabled={!hasContent || obstacle !== null}
-            onPress={() => void sendMessage()}
-            style={[styles.sendButton, isNote && styles.noteButton]}>
-            {isNote ? (
-              <Lock size={20} color={tones.warning.text} />
-            ) : (
-              <SendHorizontal size={20} color={colors.onPrimary} />
-            )}
-          </Touchable>
-        </Row>
+        <MessageInput
+          aria-label={t(textKeys.field)}
+          placeholder={t(textKeys.placeholder)}
+          sendLabel={t(textKeys.send)}
+          value={body}
+          isNote={isNote}
+          canSend={hasContent && obstacle === null}
+          leading={!isExpanded && modeButton}
+          onChangeText={text => changeDraft({body: text})}
+          onFocus={() => setIsStarted(true)}
+          onAttach={attachSheet.open}
+          onSend={() => void sendMessage()}
+        />
       </View>
       {attachSheet.isOpen && (
         <AttachSheet

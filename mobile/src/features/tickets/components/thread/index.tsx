@@ -15,6 +15,7 @@ import {buildThreadQuery} from '../../queries';
 import {HistoryLine} from './HistoryLine';
 import {MailCard} from './MailCard';
 import {NoteCard} from './NoteCard';
+import {PortalCard} from './PortalCard';
 import {ReplyCard} from './ReplyCard';
 import {useStyles} from './styles';
 
@@ -38,6 +39,8 @@ export function Thread({ticket}: {ticket: Ticket}): ReactElement {
         return (
           <ReplyCard key={entry.id} ticket={ticket} entry={entry} time={time} />
         );
+      case 'portal':
+        return <PortalCard key={entry.id} entry={entry} time={time} />;
       case 'note':
         return <NoteCard key={entry.id} entry={entry} time={time} />;
       case 'history':

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {space} from '@app/theme';
+
+export const styles = StyleSheet.create({
+  header: {gap: space.sm},
+  texts: {flex: 1, gap: 2},
+});

@@ -10,6 +10,7 @@ import {
   createTenantWithManualOutbox,
   uploadContent,
 } from '@servitakt/dev/testing/replyFactories';
+import {setSlaPolicy} from '@servitakt/dev/testing/slaFactories';
 import type {TestTenant} from '@servitakt/dev/testing/TestTenant';
 import {createTicket, moveTicket} from '@servitakt/dev/testing/ticketFactories';
 import type {AttachmentInfo, Contact, Ticket, User} from '@servitakt/domain';
@@ -70,6 +71,14 @@ describe('createPortalTicket', () => {
       customerId: user.customerId,
       contactId: contact.id,
     });
+  });
+
+  test('starts the SLA', async () => {
+    await setSlaPolicy(tenant);
+
+    const {slaDueAt} = await createPortalTicket(tenant, user);
+
+    expect(slaDueAt).toEqual(expect.any(Number));
   });
 
   test('dispatches', async () => {

@@ -70,13 +70,13 @@ export function CallbackDetailScreen({
             {getCallbackLabel(callback)}
           </Text>
           <CallbackChips callback={callback} />
-          <Button
-            label={t('callbacks.callName', {name: phone})}
-            icon={Phone}
-            variant="accent"
-            onPress={() => callPhone(phone)}
-          />
         </Card>
+        <Button
+          label={t('callbacks.callName', {name: phone})}
+          icon={Phone}
+          variant="accent"
+          onPress={() => callPhone(phone)}
+        />
         <RowGroup>
           {customerId && customerName && (
             <ListRow

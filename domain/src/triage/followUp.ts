@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import type {CalendarDay} from '../calendar/calendarDay';
 import {idSchema, instantSchema, recordSchema} from '../records/fields';
 import type {TriageFields} from './triageFields';
@@ -10,7 +9,6 @@ export const followUpReminderSchema = recordSchema.extend({
   setterId: idSchema,
   remindAt: instantSchema,
 });
-export type FollowUpReminder = z.infer<typeof followUpReminderSchema>;
 
 export function deriveFollowUpFields(
   followUpDay: CalendarDay | null,

@@ -4,11 +4,18 @@ import {
   type WorkflowStatus,
 } from '../workflow/workflowStatus';
 import {getClosingStatus} from './merge';
-import {assertInWorkflow, type TriageFields} from './triageFields';
+import {assertInWorkflow} from './triageFields';
 
 interface SpamChange {
-  fields: Pick<TriageFields, 'isSpam' | 'statusIdBeforeSpam'>;
+  fields: Pick<Ticket, 'isSpam' | 'statusIdBeforeSpam' | 'sla'>;
   status: WorkflowStatus;
+}
+
+/** Closing completes the response clock, but discarding is no response. */
+function reopenResponseClock({sla, closedAt}: Ticket): Ticket['sla'] {
+  return sla?.response.completedAt === closedAt
+    ? {...sla, response: {...sla.response, completedAt: null}}
+    : sla;
 }
 
 /** Discarding closes `ticket` from any status. Restoring returns to that status, if it still exists. */
@@ -20,12 +27,16 @@ export function getSpamChange(
   if (isSpam) {
     assertInWorkflow(ticket);
     return {
-      fields: {isSpam, statusIdBeforeSpam: ticket.statusId},
+      fields: {isSpam, statusIdBeforeSpam: ticket.statusId, sla: ticket.sla},
       status: getClosingStatus(statuses, ticket.statusId),
     };
   }
   return {
-    fields: {isSpam, statusIdBeforeSpam: null},
+    fields: {
+      isSpam,
+      statusIdBeforeSpam: null,
+      sla: reopenResponseClock(ticket),
+    },
     status:
       statuses.find(({id}) => id === ticket.statusIdBeforeSpam) ??
       getInitialStatus(statuses),

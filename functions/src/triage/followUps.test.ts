@@ -13,7 +13,9 @@ let clock: TestClock;
 let tenant: TestTenant;
 
 beforeEach(async () => {
+  // The job covers all tenants. In the past, no reminder of another test file is due.
   clock = new TestClock();
+  clock.advance(-100 * DAY_MS);
   tenant = await TestTenant.create({dependencies: {getNow: clock.getNow}});
 });
 

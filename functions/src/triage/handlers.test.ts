@@ -3,6 +3,7 @@ import {
   type ConnectedMailbox,
 } from '@servitakt/dev/mail/connectMailbox';
 import {createCustomer} from '@servitakt/dev/testing/customerFactories';
+import {setSlaPolicy} from '@servitakt/dev/testing/slaFactories';
 import {createTask} from '@servitakt/dev/testing/taskFactories';
 import {TestTenant} from '@servitakt/dev/testing/TestTenant';
 import {createTicket, moveTicket} from '@servitakt/dev/testing/ticketFactories';
@@ -108,6 +109,18 @@ describe('setTicketSpam', () => {
     expect(await tenant.getRecord('tickets', source.id)).toMatchObject({
       isSpam: true,
       isClosed: true,
+    });
+  });
+
+  test('restoring resumes the response clock', async () => {
+    await setSlaPolicy(tenant);
+    const {id} = await createTicket(tenant);
+    await tenant.runCommand('setTicketSpam', {id, isSpam: true});
+
+    await tenant.runCommand('setTicketSpam', {id, isSpam: false});
+
+    expect(await tenant.getRecord('tickets', id)).toMatchObject({
+      sla: {pausedAt: null, response: {completedAt: null}},
     });
   });
 

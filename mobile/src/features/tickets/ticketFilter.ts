@@ -30,7 +30,7 @@ export function getEffectiveFilter(
 }
 
 export function hasFieldFilter(filter: TicketFilter): boolean {
-  return Object.entries(filter).some(
+  return Object.entries<unknown>(filter).some(
     ([field, value]) => field !== 'isClosed' && value !== undefined,
   );
 }

@@ -56,7 +56,10 @@ export function useTriageCommands(ticket: Ticket): TriageCommands {
           const {fields, status} = getSpamChange(ticket, isSpam, statuses);
           return {
             ...fields,
-            ...deriveStatusFields(ticket, status, {tenant, now: Date.now()}),
+            ...deriveStatusFields({...ticket, ...fields}, status, {
+              tenant,
+              now: Date.now(),
+            }),
           };
         }),
       ),

@@ -108,7 +108,7 @@ export function TicketSummary({ticket, onAddTask}: Props): ReactElement {
             <Avatar name={ticket.assigneeName} size={32} />
           </Touchable>
         </Row>
-        <SlaPanel ticket={ticket} />
+        {isInWorkflow(ticket) && <SlaPanel ticket={ticket} />}
       </Card>
       {isInWorkflow(ticket) && (
         <TicketActions

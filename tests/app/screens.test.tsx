@@ -14,6 +14,8 @@ const COLLECTION_BY_PARAMETER: Record<string, CollectionName> = {
   ':entryId': 'auditEntries',
   ':mailboxId': 'mailboxes',
   ':statusId': 'workflowStatuses',
+  ':taskId': 'tasks',
+  ':templateId': 'recurringTickets',
   ':ticketId': 'tickets',
   ':userId': 'users',
 };

@@ -47,17 +47,6 @@ async function inviteTechnician(
   await expect(app.getRow('Jonas Weber')).toBeVisible();
 }
 
-async function acceptInvitation(app: App, email: string): Promise<void> {
-  await app.open();
-  await app.tapButton('I was invited');
-  await app.getField('Email').fill(email);
-  await app.getField('New password').fill(TEST_PASSWORD);
-  await app.tapButton('Continue');
-  await app.enterMailedCode(email);
-  await app.tapButton('Accept invitation');
-  await expect(app.page.getByRole('tablist')).toBeVisible();
-}
-
 test("an invited technician does not see a sibling department's customer", async ({
   app,
   page,
@@ -89,7 +78,8 @@ test("an invited technician does not see a sibling department's customer", async
   await app.tapButton('Sign out');
   await app.tapButton('Sign out');
   await expect(app.getText('Welcome back')).toBeVisible();
-  await acceptInvitation(app, technicianEmail);
+  await app.acceptInvitation(technicianEmail);
+  await expect(app.page.getByRole('tablist')).toBeVisible();
 
   await app.openTab('Customers');
   await expect(app.getText('Hotel Kiel')).toBeVisible();

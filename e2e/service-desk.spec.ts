@@ -1,6 +1,6 @@
 import {statSync} from 'node:fs';
 import {connectMailbox} from '@servitakt/dev/mail/connectMailbox';
-import {createLogin, TEST_PASSWORD} from '@servitakt/dev/testing/accounts';
+import {createLogin} from '@servitakt/dev/testing/accounts';
 import {
   fetchMailsFrom,
   waitForMailTo,
@@ -13,17 +13,6 @@ import {moveTicket} from '@servitakt/dev/testing/ticketFactories';
 import {App} from './support/App';
 import {attachImage, IMAGE_PATH} from './support/attachFile';
 import {expect, test} from './support/fixtures';
-
-async function acceptInvitation(app: App, email: string): Promise<void> {
-  await waitForMailTo(email);
-  await app.open();
-  await app.tapButton('I was invited');
-  await app.getField('Email').fill(email);
-  await app.getField('New password').fill(TEST_PASSWORD);
-  await app.tapButton('Continue');
-  await app.enterMailedCode(email);
-  await app.tapButton('Accept invitation');
-}
 
 async function fillTicketForm(app: App): Promise<void> {
   await app.tapRow('New ticket');
@@ -77,7 +66,8 @@ test('a contact uses the portal from the invitation to the rating', async ({
   await staff.open(`/contacts/${contact.id}`);
 
   await staff.tapButton('Invite to the portal');
-  await acceptInvitation(portal, contact.email);
+  await waitForMailTo(contact.email);
+  await portal.acceptInvitation(contact.email);
   await expect(staff.getText('Active')).toBeVisible();
 
   await fillTicketForm(portal);

@@ -102,7 +102,9 @@ test('an unknown sender becomes a contact, and a follow-up filter is saved', asy
   await app.tapRow('In two weeks');
   await expect
     .poll(() => tenant.listRecords('tickets'))
-    .toMatchObject([{customerId, contactName: 'Anna Berger', hasFollowUp: true}]);
+    .toMatchObject([
+      {customerId, contactName: 'Anna Berger', hasFollowUp: true},
+    ]);
 
   await app.tapButton('Back');
   await app.tapButton('Clear filters');

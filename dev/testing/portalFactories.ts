@@ -61,7 +61,6 @@ export function buildPortalTicketPayload(
 ): PayloadOf<'createPortalTicket'> {
   return {
     id: randomUUID(),
-    messageId: randomUUID(),
     title: 'Printer does not print',
     body: 'It jams.',
     attachments: [],

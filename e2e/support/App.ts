@@ -1,5 +1,5 @@
 import {expect, type Locator, type Page} from '@playwright/test';
-import {createLogin} from '@servitakt/dev/testing/accounts';
+import {createLogin, TEST_PASSWORD} from '@servitakt/dev/testing/accounts';
 import {fetchSignInCode} from '@servitakt/dev/testing/capturedMail';
 import type {
   CollectionName,
@@ -119,6 +119,17 @@ export class App {
     await this.submitCredentials(credentials);
     await this.enterMailedCode(credentials.email);
     await expect(this.getText(this.t('portal.question'))).toBeVisible();
+  }
+
+  /** Needs the English interface. */
+  async acceptInvitation(email: string): Promise<void> {
+    await this.open();
+    await this.tapButton('I was invited');
+    await this.getField('Email').fill(email);
+    await this.getField('New password').fill(TEST_PASSWORD);
+    await this.tapButton('Continue');
+    await this.enterMailedCode(email);
+    await this.tapButton('Accept invitation');
   }
 
   /** Creates a login for `user` and signs in with it. */

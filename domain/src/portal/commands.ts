@@ -18,10 +18,7 @@ export const portalCommands = {
   revokePortalAccess: {...staffAccess, isAllowedWhileReadOnly: true},
   createPortalTicket: {
     ...portalAccess,
-    payloadSchema: ticketRequestSchema.extend({
-      id: idSchema,
-      messageId: idSchema,
-    }),
+    payloadSchema: ticketRequestSchema.extend({id: idSchema}),
   },
   addPortalMessage: {...portalAccess, payloadSchema: messagePayloadSchema},
   rateTicket: {

@@ -52,13 +52,15 @@ async function createMessage(
 
 const createPortalTicket: CommandHandler<'createPortalTicket'> = async (
   context,
-  {id, messageId, title, body, attachments},
+  {id, title, body, attachments},
 ) => {
   const {records, caller} = context;
   const [requester, categories] = await Promise.all([
     readRequester(context),
     records.listAll(buildQuery(categoryQueries.categories)),
   ]);
+  // Generated before the history entries' ids, so that the thread starts with the message.
+  const messageId = records.generateOrderedId();
   const ticket = await openTicket(
     records,
     {

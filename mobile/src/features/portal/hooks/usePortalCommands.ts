@@ -50,10 +50,9 @@ export function usePortalCommands(): PortalCommands {
   return {
     createTicket(id, request) {
       const {title, attachments} = request;
-      const messageId = generateId();
       return submitCommand(
         'createPortalTicket',
-        {...request, id, messageId},
+        {...request, id},
         {
           label: title,
           files: attachments,
@@ -68,7 +67,7 @@ export function usePortalCommands(): PortalCommands {
               isClosed: false,
               rating: null,
             }),
-            predictMessage(messageId, id, request),
+            predictMessage(generateId(), id, request),
           ],
         },
       );

@@ -18,7 +18,9 @@ import {getKindLabel} from '../../describeEntry';
 import {ActorAvatar} from '../entry-row';
 
 /** Includes deactivated users, whose entries remain. */
-const ALL_USERS_QUERY = buildQuery(organisationQueries.users);
+const STAFF_QUERY = buildQuery(organisationQueries.users, {
+  equals: {customerId: null},
+});
 
 const FILTERABLE_COLLECTIONS = collectionNames.filter(name => {
   const {isUnaudited, isAuditDetail, isOwnerWritable, readableBy} =
@@ -35,7 +37,7 @@ interface Props {
 
 export function PersonSheet({filter, onChange, onClose}: Props): ReactElement {
   const {t} = useTranslation();
-  const users = useRecords(ALL_USERS_QUERY);
+  const users = useRecords(STAFF_QUERY);
   return (
     <OptionSheet<AuditFilter['userId']>
       title={t('audit.person')}

@@ -63,7 +63,7 @@ export function PortalAccessCard({
     contact.email ? 'portal.accessHint' : 'failures.rules.contactHasNoEmail',
   );
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row style={styles.header}>
         <IconTile icon={Smartphone} tone="info" />
         <View style={styles.texts}>

@@ -2,7 +2,6 @@ import {execFileSync} from 'node:child_process';
 import {TestTenant} from '@servitakt/dev/testing/TestTenant';
 import type {CollectionName} from '@servitakt/domain';
 import {screen, waitFor} from '@testing-library/react-native';
-import type {ReactTestInstance} from 'react-test-renderer';
 import {linking, portalLinking} from '@app/navigation/linking';
 import {renderApp, storeSession} from './renderApp';
 
@@ -44,7 +43,7 @@ async function resolveSegment(segment: string) {
 }
 
 /** React Native crashes on a string outside `Text`, which the browser and the test renderer accept. */
-function listBareStrings(node: ReactTestInstance): string[] {
+function listBareStrings(node: typeof screen.root): string[] {
   if ((node.type as string) === 'Text') return [];
   return node.children.flatMap(child =>
     typeof child === 'string' ? child : listBareStrings(child),

@@ -17,7 +17,11 @@ export const mailCollections = {
     isSecret: true,
     unindexedFields: ['passwordCipher'],
   },
-  knownMails: {schema: knownMailSchema, readableBy: 'server'},
+  knownMails: {
+    schema: knownMailSchema,
+    readableBy: 'server',
+    isUnaudited: true,
+  },
   acknowledgementCounts: {
     schema: acknowledgementCountSchema,
     readableBy: 'server',

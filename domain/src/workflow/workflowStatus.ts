@@ -72,6 +72,21 @@ export function getInitialStatus(
   return status;
 }
 
+/** Returns the first open, unpaused status that may follow `current`, or else the initial status. */
+export function getResumedStatus(
+  statuses: readonly WorkflowStatus[],
+  current: WorkflowStatus,
+): WorkflowStatus {
+  return (
+    statuses.find(
+      status =>
+        !status.isClosed &&
+        !status.pausesSla &&
+        isTransitionAllowed(current, status),
+    ) ?? getInitialStatus(statuses)
+  );
+}
+
 const DEFAULT_STATUS_NAMES = {
   de: {
     new: 'Neu',

@@ -1,7 +1,6 @@
 import {
   buildEntryFields,
   DEFAULT_ESTIMATED_MINUTES,
-  getReopenedStatus,
   matchCategory,
   splitQuotedHistory,
   type Language,
@@ -9,12 +8,11 @@ import {
   type MailEntry,
   type Ticket,
   type TicketCategory,
-  type WorkflowStatus,
 } from '@servitakt/domain';
 import {notifyOfMail} from '../notifications/ticketNotifications';
 import {queueTicketMails} from '../outbox/outbox';
 import type {RecordTransaction} from '../records/RecordTransaction';
-import {applyTicketStatus} from '../tickets/applyTicketStatus';
+import {resumeTicket} from '../tickets/resumeTicket';
 import {TicketIntake} from '../tickets/TicketIntake';
 import {needsAcknowledgement} from './acknowledgements';
 import type {IncomingMail} from './incomingMail';
@@ -34,7 +32,6 @@ interface ImportContext {
   /** The addresses of all the tenant's mailboxes. */
   ownAddresses: string[];
   language: Language;
-  statuses: WorkflowStatus[];
   categories: TicketCategory[];
 }
 
@@ -127,10 +124,8 @@ export class MailImporter {
     });
     if (ticket.isSpam)
       return {outcome: 'attached', ticketId: ticket.id, entryId};
-    if (ticket.isClosed && senderKind === 'customer' && !mail.isAutomatic) {
-      const status = getReopenedStatus(this.context.statuses, ticket.statusId);
-      await applyTicketStatus(this.records, ticket, status);
-    }
+    if (senderKind === 'customer' && !mail.isAutomatic)
+      await resumeTicket(this.records, ticket);
     await notifyOfMail(this.records, ticket, mail, senderKind === 'customer');
     return {outcome: 'attached', ticketId: ticket.id, entryId};
   }

@@ -175,6 +175,15 @@ describe('a reply', () => {
     },
   );
 
+  test('from the customer resumes a waiting ticket', async () => {
+    await receiveMail({});
+    await moveTicket(tenant, await getFirstTicket(), ['waiting']);
+
+    await receiveMail({subject: '[#1]'});
+
+    expect(await getFirstTicket()).toMatchObject({statusId: 'inProgress'});
+  });
+
   test('from an earlier CC recipient is verified', async () => {
     await receiveMail({cc: 'partner@other.example'});
 

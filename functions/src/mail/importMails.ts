@@ -2,7 +2,6 @@ import {
   buildQuery,
   categoryQueries,
   mailQueries,
-  workflowQueries,
   type Mailbox,
 } from '@servitakt/domain';
 import {GrpcStatus} from 'firebase-admin/firestore';
@@ -24,9 +23,8 @@ function commitMails(
     dependencies,
     {tenantId, cause: 'importMails'},
     async records => {
-      const [{language}, statuses, categories, mailboxes] = await Promise.all([
+      const [{language}, categories, mailboxes] = await Promise.all([
         records.get('tenants', tenantId),
-        records.listAll(buildQuery(workflowQueries.statuses)),
         records.listAll(buildQuery(categoryQueries.categories)),
         records.listAll(buildQuery(mailQueries.mailboxes)),
       ]);
@@ -34,7 +32,6 @@ function commitMails(
         mailbox,
         ownAddresses: mailboxes.map(({email}) => email),
         language,
-        statuses,
         categories,
       });
       await importer.prefetchRecords(mails);

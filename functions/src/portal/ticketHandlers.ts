@@ -5,17 +5,15 @@ import {
   categoryQueries,
   DEFAULT_ESTIMATED_MINUTES,
   FailureError,
-  getReopenedStatus,
   matchCategory,
   projectTicket,
-  workflowQueries,
   type MessageContent,
   type Ticket,
 } from '@servitakt/domain';
 import {attachUploads} from '../attachments/attachments';
 import type {CommandContext, CommandHandler} from '../commands/CommandContext';
 import {notifyAssignee} from '../notifications/ticketNotifications';
-import {applyTicketStatus} from '../tickets/applyTicketStatus';
+import {resumeTicket} from '../tickets/resumeTicket';
 import {openTicket} from '../tickets/TicketIntake';
 import {followMerges} from '../triage/followMerges';
 import {readRequester} from './portalUsers';
@@ -88,13 +86,7 @@ const addPortalMessage: CommandHandler<'addPortalMessage'> = async (
   const {records, caller} = context;
   const ticket = await getOwnTicket(context, payload.ticketId);
   await createMessage(context, ticket, payload);
-  if (ticket.isClosed) {
-    const statuses = await records.listAll(
-      buildQuery(workflowQueries.statuses),
-    );
-    const status = getReopenedStatus(statuses, ticket.statusId);
-    await applyTicketStatus(records, ticket, status);
-  }
+  await resumeTicket(records, ticket);
   await notifyAssignee(records, ticket, {
     kind: 'customerReplied',
     authorName: caller.name,

@@ -6,6 +6,7 @@ import {nativeDevice} from './nativeDevice';
 
 jest.mock('expo-haptics');
 jest.mock('expo-localization');
+jest.mock('expo-notifications', () => ({setNotificationHandler: jest.fn()}));
 
 test.each([
   [true, true],

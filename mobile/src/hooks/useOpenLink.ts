@@ -10,7 +10,7 @@ const ROUTE_URL_PREFIX =
 interface LinkOpeners {
   openRoute: (address: string) => void;
   callPhone: (phone: string) => void;
-  writeMail: (email: string, subject?: string) => void;
+  writeMail: (email: string) => void;
 }
 
 export function useOpenLink(): LinkOpeners {
@@ -31,9 +31,7 @@ export function useOpenLink(): LinkOpeners {
       openUrl(
         `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '')}`,
       ),
-    writeMail: (email, subject) =>
-      openUrl(
-        `mailto:${encodeURIComponent(email).replace('%40', '@')}${subject ? `?subject=${encodeURIComponent(subject)}` : ''}`,
-      ),
+    writeMail: email =>
+      openUrl(`mailto:${encodeURIComponent(email).replace('%40', '@')}`),
   };
 }

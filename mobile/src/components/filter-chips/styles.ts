@@ -2,7 +2,7 @@ import {createStyles, MIN_TOUCH_SIZE, radius, space} from '@app/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   row: {flexGrow: 0, flexShrink: 0},
-  rowContent: {gap: 6, paddingHorizontal: space.md, paddingVertical: 6},
+  rowContent: {gap: 6, paddingHorizontal: space.md, paddingTop: 6},
   target: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   chip: {
     minHeight: 34,

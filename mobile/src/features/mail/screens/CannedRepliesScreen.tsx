@@ -13,7 +13,6 @@ import {usePermission} from '@app/providers/AccountContext';
 import {useRecords} from '@app/sync';
 import {CannedReplySheet} from '../components/canned-reply-sheet';
 import {CANNED_REPLIES_QUERY} from '../queries';
-import {styles} from './styles';
 
 export function CannedRepliesScreen(): ReactElement {
   const {t} = useTranslation();
@@ -34,7 +33,6 @@ export function CannedRepliesScreen(): ReactElement {
       actions={<IconButton {...addAction} />}>
       <PagedList
         list={cannedReplies}
-        contentStyle={styles.list}
         renderRow={cannedReply => (
           <RowGroup>
             <ListRow

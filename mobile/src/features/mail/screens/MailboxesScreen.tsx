@@ -68,7 +68,6 @@ export function MailboxesScreen({
     <Screen title={t('mail.mailboxes')} actions={<IconButton {...addAction} />}>
       <PagedList
         list={mailboxes}
-        contentStyle={styles.list}
         renderRow={renderMailbox}
         empty={
           <EmptyState

@@ -2,6 +2,5 @@ import {StyleSheet} from 'react-native';
 import {space} from '@app/theme';
 
 export const styles = StyleSheet.create({
-  list: {paddingTop: space.md},
   card: {gap: 0, paddingTop: space.xxs},
 });

@@ -81,7 +81,6 @@ export function RecurringTicketsScreen(): ReactElement {
     <Screen title={t('recurring.title')}>
       <PagedList
         list={templates}
-        contentStyle={styles.list}
         renderRow={template => <TemplateCard template={template} />}
         empty={
           <EmptyState

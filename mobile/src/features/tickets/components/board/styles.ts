@@ -3,7 +3,7 @@ import {BOARD_PADDING, COLUMN_GAP, DROP_BAR} from './geometry';
 
 export const useStyles = createStyles(({colors, shadows}) => ({
   board: {flex: 1},
-  columns: {gap: COLUMN_GAP, paddingHorizontal: BOARD_PADDING},
+  columns: {gap: COLUMN_GAP, paddingHorizontal: BOARD_PADDING, paddingTop: 6},
   column: {
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
@@ -13,7 +13,7 @@ export const useStyles = createStyles(({colors, shadows}) => ({
     backgroundColor: colors.sunkenSurface,
   },
   hoveredColumn: {borderColor: colors.accent},
-  columnHeader: {paddingHorizontal: space.sm, paddingVertical: 11},
+  columnHeader: {paddingHorizontal: space.sm, paddingTop: 11},
   columnTitle: {flexShrink: 1},
   columnContent: {paddingHorizontal: space.xs},
   dot: {width: 10, height: 10, borderRadius: radius.pill},

@@ -1,17 +1,12 @@
 import type {Ticket} from '@servitakt/domain';
 import {useCallback, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
-import {CheckMark} from '@app/components/checkbox';
 import {PagedList} from '@app/components/paged-list';
-import {Touchable} from '@app/components/touchable';
 import {useWorkflow} from '@app/features/workflow';
 import {useNow} from '@app/hooks/useNow';
 import type {RecordList} from '@app/sync';
 import type {TicketSelection} from '../../hooks/useTicketSelection';
 import {StatusSheet} from '../status-sheet';
-import {TicketCard} from '../ticket-card';
-import {TicketLink} from '../ticket-link';
-import {styles} from './styles';
+import {TicketRow} from './TicketRow';
 
 interface Props {
   tickets: RecordList<Ticket>;
@@ -35,39 +30,16 @@ export function TicketList({
   const {selectedIds, toggleTicket} = selection ?? {};
 
   const renderTicket = useCallback(
-    (ticket: Ticket) => {
-      const status = statuses.find(({id}) => id === ticket.statusId);
-      const toggleSelected = toggleTicket && (() => toggleTicket(ticket.id));
-      if (selectedIds) {
-        const isSelected = selectedIds.includes(ticket.id);
-        return (
-          <Touchable
-            role="checkbox"
-            aria-checked={isSelected}
-            testID="ticket-card"
-            onPress={toggleSelected}
-            style={styles.selectableRow}>
-            <CheckMark isChecked={isSelected} />
-            <View style={styles.selectableCard}>
-              <TicketCard ticket={ticket} now={now} status={status} />
-            </View>
-          </Touchable>
-        );
-      }
-      return (
-        <TicketLink
-          ticket={ticket}
-          onLongPress={toggleSelected}
-          onChangeStatus={() => setStatusTicket(ticket)}>
-          <TicketCard
-            ticket={ticket}
-            now={now}
-            status={status}
-            onStatusPress={() => setStatusTicket(ticket)}
-          />
-        </TicketLink>
-      );
-    },
+    (ticket: Ticket) => (
+      <TicketRow
+        ticket={ticket}
+        status={statuses.find(({id}) => id === ticket.statusId)}
+        now={now}
+        isSelected={selectedIds?.includes(ticket.id)}
+        onToggle={toggleTicket}
+        onChangeStatus={setStatusTicket}
+      />
+    ),
     [now, statuses, selectedIds, toggleTicket],
   );
 

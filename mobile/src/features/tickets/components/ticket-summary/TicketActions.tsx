@@ -2,7 +2,6 @@ import type {Ticket} from '@servitakt/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Hand from 'lucide-react-native/icons/hand';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type {ReactElement} from 'react';
@@ -29,16 +28,10 @@ export function TicketActions({
   const {t} = useTranslation();
   const user = useCurrentUser();
   const {updateTicket} = useTicketCommands();
-  const {callPhone, writeMail} = useOpenLink();
+  const {callPhone} = useOpenLink();
   const contact = useRecord('contacts', ticket.contactId).record;
   const customer = useRecord('customers', ticket.customerId).record;
   const phone = contact?.phone ?? contact?.mobilePhone ?? customer?.phone;
-  const email = contact?.email ?? ticket.requesterEmail;
-  // The tag routes the customer's answer back to this ticket.
-  const subject =
-    ticket.number === null
-      ? ticket.title
-      : `[#${ticket.number}] ${ticket.title}`;
   const takeTicket = (): void =>
     void updateTicket(ticket, {assigneeId: user.id}, {assignee: user});
 
@@ -54,11 +47,6 @@ export function TicketActions({
             },
         {icon: UserRoundPlus, label: t('tickets.assign'), onPress: onAssign},
         {icon: ListChecks, label: t('tasks.task'), onPress: onAddTask},
-        {
-          icon: Mail,
-          label: t('common.email'),
-          onPress: email ? () => writeMail(email, subject) : undefined,
-        },
         {
           icon: Phone,
           label: t('common.call'),

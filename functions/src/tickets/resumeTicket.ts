@@ -1,0 +1,19 @@
+import {
+  buildQuery,
+  getResumedStatus,
+  workflowQueries,
+  type Ticket,
+} from '@servitakt/domain';
+import type {RecordTransaction} from '../records/RecordTransaction';
+import {applyTicketStatus} from './applyTicketStatus';
+
+/** Returns a closed or paused ticket to the team after its customer has replied. */
+export async function resumeTicket(
+  records: RecordTransaction,
+  ticket: Ticket,
+): Promise<void> {
+  const current = await records.get('workflowStatuses', ticket.statusId);
+  if (!current.isClosed && !current.pausesSla) return;
+  const statuses = await records.listAll(buildQuery(workflowQueries.statuses));
+  await applyTicketStatus(records, ticket, getResumedStatus(statuses, current));
+}

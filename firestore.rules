@@ -66,8 +66,14 @@ service cloud.firestore {
       allow get: if isStaff();
 
       match /users/{userId} {
-        allow get: if isStaff() || (isMember() && userId == request.auth.uid);
-        allow list: if isStaff();
+        // A portal user's document has no department that could scope it.
+        function isVisibleUser() {
+          return getUser().visibleDepartmentIds == null || resource.data.customerId == null;
+        }
+
+        allow get: if isMember() && userId == request.auth.uid;
+        allow get: if isStaff() && (resource == null || isVisibleUser());
+        allow list: if isStaff() && isVisibleUser();
       }
 
       match /departments/{departmentId} {
@@ -257,7 +263,7 @@ service cloud.firestore {
         function isChoiceMap(choices) {
           return choices.keys().hasOnly([
               'ticketAssigned', 'customerReplied', 'mailBounced', 'noteAdded', 'followUpDue',
-              'slaBreached', 'dispatchFailed', 'trialEnding', 'trialEnded', 'callbackRequested'
+              'slaBreached', 'dispatchFailed', 'ticketUnassigned', 'trialEnding', 'trialEnded', 'callbackRequested'
             ])
             && choices.values().hasOnly([true, false]);
         }

@@ -37,7 +37,7 @@ function listCombinations(keys: FieldKey[]) {
 
 function listQueryShapes(definition: QueryDefinition): QueryShape[] {
   const {collection, containsField, hasRange, sumField} = definition;
-  const reader = {id: 'user', visibleDepartmentIds: ['none']};
+  const reader = {id: 'user', customerId: null, visibleDepartmentIds: ['none']};
   const scopeFields = getScopeFilters(collection, reader).map(
     ({field}) => field,
   );

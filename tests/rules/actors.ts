@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  DEFAULT_WORKING_HOURS,
   NO_DEPARTMENT,
   roleSchema,
   sessionClaimsSchema,
@@ -38,7 +39,10 @@ export function buildMember(role: Role, fields: Partial<User> = {}): Actor {
     customerId: role === 'portal' ? CUSTOMER_ID : null,
     skills: [],
     weeklyCapacityH: 40,
+    workingHours: DEFAULT_WORKING_HOURS,
+    state: null,
     active: true,
+    successorId: null,
     sessionVersion: 1,
     ...fields,
   };

@@ -27,7 +27,8 @@ export function getExpectedOutcomes(access: Access, actor: Actor): Outcomes {
   const needsScopeFilter =
     isPersonal ||
     access.isCustomerScoped === true ||
-    (access.isDepartmentScoped && user.visibleDepartmentIds !== null);
+    ((access.isDepartmentScoped ?? access.hasPortalUsers) &&
+      user.visibleDepartmentIds !== null);
   const isInScope =
     (!isPersonal || isOwner) &&
     (!access.isCustomerScoped || user.customerId === CUSTOMER_ID) &&

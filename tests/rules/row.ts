@@ -7,6 +7,7 @@ export type Access = Pick<
   | 'isTopLevel'
   | 'isDepartmentScoped'
   | 'isCustomerScoped'
+  | 'hasPortalUsers'
   | 'isOwnerWritable'
   | 'isOwnerUpdatable'
 >;

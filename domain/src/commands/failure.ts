@@ -18,6 +18,7 @@ export type Rule =
   | 'checklistFull'
   | 'mergeAcrossCustomers'
   | 'mergeTargetUnavailable'
+  | 'ticketCustomerFixed'
   | 'ticketIsSpam'
   | 'ticketMerged'
   | 'holidayExists'

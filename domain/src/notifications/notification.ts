@@ -40,6 +40,7 @@ const notificationContentSchema = z.discriminatedUnion('kind', [
     clock: slaClockNameSchema,
   }),
   z.object({kind: z.literal('dispatchFailed'), ...ticketLabelShape}),
+  z.object({kind: z.literal('ticketUnassigned'), ...ticketLabelShape}),
   z.object({kind: z.literal('trialEnding'), trialEndsAt: instantSchema}),
   z.object({
     kind: z.literal('callbackRequested'),
@@ -76,6 +77,7 @@ export function getNotificationPath({
     case 'noteAdded':
     case 'slaBreached':
     case 'dispatchFailed':
+    case 'ticketUnassigned':
       return `tickets/${ticketId}`;
     case 'trialEnding':
     case 'trialEnded':

@@ -21,6 +21,7 @@ const kindDefinitions: Record<NotificationKind, KindDefinition> = {
   noteAdded: {permission: 'workTickets', isMailedByDefault: false},
   slaBreached: {permission: 'workTickets', isMailedByDefault: true},
   dispatchFailed: {permission: 'assignTickets', isMailedByDefault: true},
+  ticketUnassigned: {permission: 'assignTickets', isMailedByDefault: true},
   trialEnding: {permission: 'choosePlan', isMailedByDefault: true},
   trialEnded: {permission: 'choosePlan', isMailedByDefault: true},
   callbackRequested: {permission: 'assignTickets', isMailedByDefault: true},

@@ -6,7 +6,11 @@ import {accountSchema, userSchema} from './user';
 
 export const organisationCollections = {
   accounts: {schema: accountSchema, readableBy: 'server', isTopLevel: true},
-  users: {schema: userSchema, readableBy: 'readOrganisation'},
+  users: {
+    schema: userSchema,
+    readableBy: 'readOrganisation',
+    hasPortalUsers: true,
+  },
   departments: {schema: departmentSchema, readableBy: 'readOrganisation'},
   invitations: {schema: invitationSchema, readableBy: 'manageUsers'},
   invitationAddresses: {

@@ -12,7 +12,7 @@ export function getScopeFilters(
   collection: CollectionName,
   reader: Reader,
 ): Filter[] {
-  const {readableBy, isDepartmentScoped, isCustomerScoped} =
+  const {readableBy, isDepartmentScoped, isCustomerScoped, hasPortalUsers} =
     collectionDefinitions[collection];
   const filters: Filter[] = [];
   if (readableBy === 'owner') {
@@ -24,6 +24,9 @@ export function getScopeFilters(
       operator: 'in',
       value: reader.visibleDepartmentIds,
     });
+  }
+  if (hasPortalUsers && reader.visibleDepartmentIds) {
+    filters.push({field: 'customerId', operator: '==', value: null});
   }
   if (isCustomerScoped) {
     filters.push({

@@ -11,6 +11,8 @@ export interface CollectionDefinition {
   isDepartmentScoped?: boolean;
   /** Documents carry `customerId`, and only the portal users of that customer read them. */
   isCustomerScoped?: boolean;
+  /** Only staff who see every department read its records that have a `customerId`. */
+  hasPortalUsers?: boolean;
   /** The owner writes the document directly. Every other write is a server write. */
   isOwnerWritable?: boolean;
   /** The server creates the document, and the owner may change the fields that the rules name. */

@@ -38,7 +38,7 @@ export function buildNoteEntry(
   return {...buildEntryFields(origin), kind: 'note', body, attachments};
 }
 
-/** The server adds the mailbox, the headers and the signature. */
+/** The server adds the mailbox, the headers and the signature, and decides `isPublic`. */
 export function buildReplyEntry(
   origin: EntryOrigin,
   {to, cc, body, attachments = []}: MessageContent & Recipients,

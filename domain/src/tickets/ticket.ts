@@ -40,6 +40,8 @@ export const ticketSchema = recordSchema.extend({
   source: z.enum(['manual', 'mail', 'portal', 'call', 'recurring']),
   /** The sender of the mail that created the ticket. */
   requesterEmail: z.string().nullable(),
+  /** The ticket has left a customer, so being its requester no longer makes an address count as the customer. */
+  hasFormerCustomer: z.boolean().optional(),
   statusId: idSchema,
   isClosed: z.boolean(),
   closedAt: instantSchema.nullable(),
@@ -49,8 +51,8 @@ export const ticketSchema = recordSchema.extend({
   /** The skills of the category. */
   requiredSkills: z.array(z.string()),
   assigneeName: z.string().nullable(),
-  /** Given once by a portal user. */
-  rating: ratingSchema.optional(),
+  /** Given once by a portal user. Null after the ticket has left that user's customer. */
+  rating: ratingSchema.nullish(),
   /** The index of `priority`, for sorting. */
   priorityRank: z.number().int(),
   searchTokens: z.array(z.string()),

@@ -21,7 +21,7 @@ const entrySchema = recordSchema.extend({
   /** Null for a mail and for a change made by the server. */
   authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
-  /** Whether the ticket's customer may read it: a reply, a portal message, or mail from a verified sender who is not staff. */
+  /** Whether the ticket's customer may read it: a portal message, or mail from or a reply to the requester or that customer. */
   isPublic: z.boolean(),
 });
 

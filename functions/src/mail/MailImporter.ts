@@ -25,7 +25,8 @@ export type ImportResult =
   | {outcome: 'created' | 'attached'; ticketId: string; entryId: string}
   | {outcome: 'duplicate' | 'ignored'};
 
-type SenderKind = 'customer' | 'staff' | 'unverified';
+/** Only the mail of a `customer` is public. A `participant` is a third party of the thread, such as a supplier. */
+type SenderKind = 'customer' | 'participant' | 'staff' | 'unverified';
 
 interface ImportContext {
   mailbox: Mailbox;
@@ -58,6 +59,7 @@ export class MailImporter {
         this.threads.findKnownMail(mail.messageId),
         this.threads.findTicket(mail),
         this.senders.findSender(mail.from),
+        this.senders.isStaff(mail.from),
       ]),
     );
   }
@@ -100,12 +102,12 @@ export class MailImporter {
       {...sender, category: matchCategory(categories, mail), assignee: null},
     );
     this.threads.addTicket(ticket.number, ticket.id);
+    const isFromStaff = await this.senders.isStaff(mail.from);
     // What a first mail quotes or forwards is the request itself, so it stays in the body.
     const entryId = await this.storeMail(ticket, mail, {
       body: mail.text,
       quotedBody: '',
-      unverifiedSender: false,
-      isFromStaff: false,
+      senderKind: isFromStaff ? 'staff' : 'customer',
     });
     if (needsAcknowledgement(mail, mailbox, ownAddresses))
       this.entryIdsToAcknowledge.push(entryId);
@@ -119,14 +121,17 @@ export class MailImporter {
     const senderKind = await this.classifySender(ticket, mail.from);
     const entryId = await this.storeMail(ticket, mail, {
       ...splitQuotedHistory(mail.text),
-      unverifiedSender: senderKind === 'unverified',
-      isFromStaff: senderKind === 'staff',
+      senderKind,
     });
     if (ticket.isSpam)
       return {outcome: 'attached', ticketId: ticket.id, entryId};
-    if (senderKind === 'customer' && !mail.isAutomatic)
-      await resumeTicket(this.records, ticket);
-    await notifyOfMail(this.records, ticket, mail, senderKind === 'customer');
+    const updated =
+      senderKind === 'customer' && !mail.isAutomatic
+        ? await resumeTicket(this.records, ticket)
+        : ticket;
+    const isExternalReply =
+      senderKind === 'customer' || senderKind === 'participant';
+    await notifyOfMail(this.records, updated, mail, isExternalReply);
     return {outcome: 'attached', ticketId: ticket.id, entryId};
   }
 
@@ -134,15 +139,11 @@ export class MailImporter {
     ticket: Ticket,
     address: string,
   ): Promise<SenderKind> {
-    if (
-      address === ticket.requesterEmail ||
-      (await this.senders.belongsToCustomer(address, ticket.customerId))
-    ) {
-      return 'customer';
-    }
     if (await this.senders.isStaff(address)) return 'staff';
+    if (await this.senders.isCustomerAddress(address, ticket))
+      return 'customer';
     return (await this.threads.isParticipant(ticket.id, address))
-      ? 'customer'
+      ? 'participant'
       : 'unverified';
   }
 
@@ -153,15 +154,12 @@ export class MailImporter {
     {
       body,
       quotedBody,
-      unverifiedSender,
-      isFromStaff,
-    }: Pick<
-      MailEntry,
-      'body' | 'quotedBody' | 'unverifiedSender' | 'isFromStaff'
-    >,
+      senderKind,
+    }: Pick<MailEntry, 'body' | 'quotedBody'> & {senderKind: SenderKind},
   ): Promise<string> {
     const {mailbox, ownAddresses, language} = this.context;
     const {messageId, from, to, cc, replyTo} = mail;
+    const unverifiedSender = senderKind === 'unverified';
     const participants = [
       ...new Set([from, replyTo ?? from, ...to, ...cc]),
     ].filter(address => address && !ownAddresses.includes(address));
@@ -178,7 +176,7 @@ export class MailImporter {
       }),
       kind: 'mail',
       authorName: mail.fromName,
-      isPublic: !unverifiedSender && !isFromStaff,
+      isPublic: senderKind === 'customer',
       mailboxId: mailbox.id,
       messageId,
       from,
@@ -193,7 +191,7 @@ export class MailImporter {
       receivedAt: mail.receivedAt,
       isAutomatic: mail.isAutomatic,
       unverifiedSender,
-      isFromStaff,
+      isFromStaff: senderKind === 'staff',
     });
     await attachMailFiles(this.records, mail, entry);
     return entry.id;

@@ -3,9 +3,10 @@ import {
   customerQueries,
   getMailDomain,
   hasPermission,
-  mailQueries,
+  organisationQueries,
   type Contact,
   type Customer,
+  type Ticket,
   type TicketReferences,
 } from '@servitakt/domain';
 import DataLoader from 'dataloader';
@@ -50,10 +51,7 @@ export class SenderDirectory {
     {maxBatchSize: MAX_IN_VALUE_COUNT},
   );
 
-  private readonly isStaffByAddress = new DataLoader<string, boolean>(
-    addresses =>
-      Promise.all(addresses.map(address => this.readIsStaff(address))),
-  );
+  private staffAddresses: Promise<Set<string>> | undefined;
 
   constructor(private readonly records: RecordTransaction) {}
 
@@ -78,19 +76,21 @@ export class SenderDirectory {
     };
   }
 
-  async belongsToCustomer(
-    address: string,
-    customerId: string | null,
-  ): Promise<boolean> {
+  /** Whether `address` is the ticket's requester or belongs to its customer. Staff never count. */
+  async isCustomerAddress(address: string, ticket: Ticket): Promise<boolean> {
+    if (await this.isStaff(address)) return false;
+    if (address === ticket.requesterEmail && !ticket.hasFormerCustomer)
+      return true;
     const [contacts, domainCustomer] = await this.loadMatches(address);
     return (
-      domainCustomer?.id === customerId ||
-      contacts.some(contact => contact.customerId === customerId)
+      domainCustomer?.id === ticket.customerId ||
+      contacts.some(({customerId}) => customerId === ticket.customerId)
     );
   }
 
-  isStaff(address: string): Promise<boolean> {
-    return this.isStaffByAddress.load(address);
+  async isStaff(address: string): Promise<boolean> {
+    this.staffAddresses ??= this.readStaffAddresses();
+    return (await this.staffAddresses).has(address);
   }
 
   private loadMatches(address: string): Promise<[Contact[], Customer | null]> {
@@ -100,12 +100,16 @@ export class SenderDirectory {
     ]);
   }
 
-  private async readIsStaff(email: string): Promise<boolean> {
+  private async readStaffAddresses(): Promise<Set<string>> {
     const users = await this.records.listAll(
-      buildQuery(mailQueries.usersByEmail, {equals: {email}}),
+      buildQuery(organisationQueries.users, {
+        equals: {active: true, customerId: null},
+      }),
     );
-    return users.some(
-      ({active, role}) => active && hasPermission(role, 'workTickets'),
+    return new Set(
+      users
+        .filter(({role}) => hasPermission(role, 'workTickets'))
+        .map(({email}) => email),
     );
   }
 }

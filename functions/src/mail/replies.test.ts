@@ -130,7 +130,7 @@ test('the answer of a CC recipient is attached and verified, even without the ta
   expect((await tenant.listRecords('ticketEntries')).at(-1)).toMatchObject({
     ticketId,
     from: 'ben@partner.example',
-    isPublic: true,
+    unverifiedSender: false,
   });
 });
 

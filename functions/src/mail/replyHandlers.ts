@@ -7,19 +7,23 @@ import {
   type Mailbox,
   type MailEntry,
   type ReplyEntry,
+  type Ticket,
   type TicketEntry,
 } from '@servitakt/domain';
 import {attachUploads} from '../attachments/attachments';
 import type {CommandHandler} from '../commands/CommandContext';
 import {queueTicketMails} from '../outbox/outbox';
+import {findPortalUser} from '../portal/portalUsers';
 import {createPortalReply, notifyPortalContact} from '../portal/replyNotices';
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {stopResponseClock} from '../sla/stopResponseClock';
+import {getVisibleMergeTarget} from '../triage/followMerges';
 import {
   buildMessageId,
   buildReplySubject,
   isDerivedMessageId,
 } from './replyHeaders';
+import {SenderDirectory} from './SenderDirectory';
 import {ThreadIndex} from './ThreadIndex';
 
 const MAX_REFERENCE_COUNT = 10;
@@ -38,19 +42,37 @@ function hasMessageId(entry: TicketEntry): entry is MailEntry | ReplyEntry {
   return 'messageId' in entry && entry.messageId !== '';
 }
 
+async function isAddressedToCustomer(
+  records: RecordTransaction,
+  ticket: Ticket,
+  addresses: string[],
+): Promise<boolean> {
+  const senders = new SenderDirectory(records);
+  const matches = await Promise.all(
+    addresses.map(async address => {
+      if (await senders.isCustomerAddress(address, ticket)) return true;
+      // A sign-in address stays when the contact's address is edited.
+      const user = await findPortalUser(records, address);
+      return user?.active && user.customerId === ticket.customerId;
+    }),
+  );
+  return matches.includes(true);
+}
+
 /** The one place where a person answers a ticket. No automatic mail creates an entry of kind `reply`. */
 export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
   context,
   payload,
 ) => {
   const {records, caller} = context;
-  const {id, ticketId, to, cc, attachments = []} = payload;
-  const [ticket, signatureRecord, publicEntries] = await Promise.all([
-    context.getVisible('tickets', ticketId),
+  const {id, to, cc, attachments = []} = payload;
+  const ticket = await getVisibleMergeTarget(context, payload.ticketId);
+  const [isPublic, signatureRecord, publicEntries] = await Promise.all([
+    isAddressedToCustomer(records, ticket, [to, ...cc]),
     records.find('mailSignatures', caller.id),
     records.listPage(
       buildQuery(mailQueries.publicEntries, {
-        equals: {ticketId, isPublic: true},
+        equals: {ticketId: ticket.id, isPublic: true},
         pageSize: MAX_REFERENCE_COUNT,
       }),
     ),
@@ -65,6 +87,7 @@ export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
   const messageId = buildMessageId(id, mailbox);
   const entry = records.create('ticketEntries', {
     ...buildReplyEntry({id, ticket, author: caller}, payload),
+    isPublic,
     mailboxId: mailbox.id,
     messageId,
     subject: buildReplySubject(ticket),
@@ -74,8 +97,8 @@ export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
       .filter(reference => !isDerivedMessageId(reference)),
   });
   await attachUploads(records, attachments, caller.id, entry);
-  await notifyPortalContact(context, ticket, payload);
-  new ThreadIndex(records).addMail(messageId, ticketId, [to, ...cc]);
+  if (isPublic) await notifyPortalContact(context, ticket, payload);
+  new ThreadIndex(records).addMail(messageId, ticket.id, [to, ...cc]);
   queueTicketMails(records, 'reply', [id]);
 };
 

@@ -67,6 +67,11 @@ function buildHeadline(content: NotificationContent): Texts {
         de: 'Für ein Ticket kommt niemand infrage',
         en: 'Nobody is eligible for a ticket',
       };
+    case 'ticketUnassigned':
+      return {
+        de: 'Ein wieder geöffnetes Ticket ist niemandem zugewiesen',
+        en: 'A reopened ticket has no assignee',
+      };
     case 'trialEnding':
       return {
         de: `Ihre Testphase endet am ${formatDay(content.trialEndsAt, 'de-DE')}`,

@@ -7,7 +7,10 @@ type TicketEvent =
   | {kind: 'ticketAssigned'; authorName: string | null}
   | {kind: 'customerReplied' | 'noteAdded'; authorName: string}
   | {kind: 'slaBreached'; clock: SlaClockName}
-  | {kind: 'mailBounced' | 'followUpDue' | 'dispatchFailed'};
+  | {
+      kind:
+        'mailBounced' | 'followUpDue' | 'dispatchFailed' | 'ticketUnassigned';
+    };
 
 export function notifyOfTicket(
   records: RecordTransaction,
@@ -70,11 +73,11 @@ export async function notifyOfMail(
   records: RecordTransaction,
   ticket: Ticket,
   mail: IncomingMail,
-  isFromCustomer: boolean,
+  isExternalReply: boolean,
 ): Promise<void> {
   if (mail.isBounce) {
     await notifyAssignee(records, ticket, {kind: 'mailBounced'});
-  } else if (isFromCustomer && !mail.isAutomatic) {
+  } else if (isExternalReply && !mail.isAutomatic) {
     await notifyAssignee(records, ticket, {
       kind: 'customerReplied',
       authorName: mail.fromName ?? mail.from,

@@ -1,7 +1,6 @@
-import {buildQuery, isAssignable, ticketQueries} from '@servitakt/domain';
+import {buildQuery, ticketQueries} from '@servitakt/domain';
 import {defineJobStep} from '../jobs/jobStep';
-import {notifyOfAssignment} from '../notifications/ticketNotifications';
-import {recordHistory} from '../tickets/recordHistory';
+import {replaceUnavailableAssignee} from '../tickets/replaceUnavailableAssignee';
 
 /** Copies a user's name to the tickets that are assigned to them. */
 export const refreshAssigneeNameSteps = [
@@ -21,25 +20,7 @@ export const reassignTicketsSteps = [
       buildQuery(ticketQueries.tickets, {
         equals: {assigneeId, isClosed: false},
       }),
-    async (records, ticket, userId) => {
-      const user = await records.get('users', userId);
-      if (isAssignable(user, ticket.departmentId)) return;
-      const successor = user.successorId
-        ? await records.get('users', user.successorId)
-        : null;
-      const assignee =
-        successor && isAssignable(successor, ticket.departmentId)
-          ? successor
-          : null;
-      const assigneeName = assignee?.name ?? null;
-      const updated = records.update('tickets', ticket, {
-        assigneeId: assignee?.id ?? null,
-        assigneeName,
-      });
-      recordHistory(records, updated, [
-        {type: 'assigneeChanged', assigneeName},
-      ]);
-      await notifyOfAssignment(records, updated, {isBulk: true});
-    },
+    (records, ticket) =>
+      replaceUnavailableAssignee(records, ticket, {isBulk: true}),
   ),
 ];

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {connectMailbox} from '@servitakt/dev/mail/connectMailbox';
+import {createContact} from '@servitakt/dev/testing/customerFactories';
 import {
   addPortalCustomer,
   buildPortalTicketPayload,
@@ -272,11 +273,22 @@ describe('a staff reply', () => {
     expect(await listReplyNoticeRecipients()).toEqual([]);
   });
 
-  test("to another address is announced to the ticket's contact", async () => {
+  test("to another person of the customer is announced to the ticket's contact", async () => {
     await connectMailbox(tenant);
+    await createContact(tenant, user.customerId!, {
+      email: 'chef@kunde.example',
+    });
 
     await tryReply('chef@kunde.example');
 
     expect(await listReplyNoticeRecipients()).toEqual([user.email]);
+  });
+
+  test('to a third party is not announced', async () => {
+    await connectMailbox(tenant);
+
+    await tryReply('sales@supplier.example');
+
+    expect(await listReplyNoticeRecipients()).toEqual([]);
   });
 });

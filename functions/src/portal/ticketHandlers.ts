@@ -86,8 +86,8 @@ const addPortalMessage: CommandHandler<'addPortalMessage'> = async (
   const {records, caller} = context;
   const ticket = await getOwnTicket(context, payload.ticketId);
   await createMessage(context, ticket, payload);
-  await resumeTicket(records, ticket);
-  await notifyAssignee(records, ticket, {
+  const resumed = await resumeTicket(records, ticket);
+  await notifyAssignee(records, resumed, {
     kind: 'customerReplied',
     authorName: caller.name,
   });

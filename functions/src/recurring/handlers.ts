@@ -1,4 +1,5 @@
 import {
+  assertRule,
   DEFAULT_ESTIMATED_MINUTES,
   deriveScheduleFields,
   getCalendarDay,
@@ -24,10 +25,14 @@ async function readScope(
   template: RecurringTicketFields,
   previous: RecurringTicketFields | null,
 ): Promise<CustomerScope> {
-  const {customer} = await readReferences(
+  const {customer, assignee} = await readReferences(
     context,
     buildTicketFields(template),
     previous && buildTicketFields(previous),
+  );
+  assertRule(
+    'assigneeUnavailable',
+    (assignee?.id ?? null) === template.assigneeId,
   );
   return getCustomerScope(customer);
 }

@@ -11,7 +11,7 @@ import {
 } from '@servitakt/domain';
 import type {CommandHandler} from '../commands/CommandContext';
 import type {RecordTransaction} from '../records/RecordTransaction';
-import {followMerges} from '../triage/followMerges';
+import {getVisibleMergeTarget} from '../triage/followMerges';
 
 function listChecklist(
   records: RecordTransaction,
@@ -22,10 +22,7 @@ function listChecklist(
 
 const createTask: CommandHandler<'createTask'> = async (context, payload) => {
   const {records} = context;
-  // The ticket may have been merged while the command was queued.
-  const named = await context.getVisible('tickets', payload.ticketId);
-  const {id} = await followMerges(records, named);
-  const ticket = await context.getVisible('tickets', id);
+  const ticket = await getVisibleMergeTarget(context, payload.ticketId);
   records.create('tasks', buildTicketTask(payload, ticket));
 };
 

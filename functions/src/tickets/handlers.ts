@@ -3,6 +3,7 @@ import {
   assertInWorkflow,
   assertTransitionAllowed,
   buildNoteEntry,
+  deriveCustomerChange,
   deriveTicketFields,
   listEditEvents,
 } from '@servitakt/domain';
@@ -14,6 +15,7 @@ import {
   notifyOfAssignment,
   prefetchAssignee,
 } from '../notifications/ticketNotifications';
+import {getVisibleMergeTarget} from '../triage/followMerges';
 import {applyTicketStatus} from './applyTicketStatus';
 import {mergeTicketUpdate} from './mergeTicketUpdate';
 import {readReferences} from './readReferences';
@@ -45,6 +47,7 @@ const updateTicket: CommandHandler<'updateTicket'> = async (
   const references = await readReferences(context, fields, before);
   const after = records.update('tickets', before, {
     ...deriveTicketFields(fields, references),
+    ...deriveCustomerChange(before, fields.customerId),
     ...applyPriorityToSla(before, fields.priority, context.tenant),
   });
   if (after.customerId !== before.customerId)
@@ -77,7 +80,7 @@ const addTicketNote: CommandHandler<'addTicketNote'> = async (
   context,
   {id, ticketId, body, attachments = []},
 ) => {
-  const ticket = await context.getVisible('tickets', ticketId);
+  const ticket = await getVisibleMergeTarget(context, ticketId);
   const {records, caller} = context;
   const note = records.create(
     'ticketEntries',

@@ -9,7 +9,10 @@ import {
 } from '@servitakt/domain';
 import type {CommandContext} from '../commands/CommandContext';
 
-/** Reads and checks the records that `fields` names. `previous` is null for a new ticket. */
+/**
+ * Reads and checks the records that `fields` names. `previous` is null for a new ticket.
+ * An unchanged assignee who cannot work for a new customer is released.
+ */
 export async function readReferences(
   context: CommandContext,
   fields: TicketFields,
@@ -30,14 +33,14 @@ export async function readReferences(
       : null,
     context.getVisibleOrNull('users', fields.assigneeId),
   ]);
-  const isSameAssignment =
-    fields.assigneeId === previousAssigneeId &&
-    fields.customerId === previous?.customerId;
-  if (assignee && !isSameAssignment) {
-    assertRule(
-      'assigneeUnavailable',
-      isAssignable(assignee, getCustomerScope(customer).departmentId),
-    );
-  }
-  return {customer, contact, category, assignee};
+  const references = {customer, contact, category, assignee};
+  if (
+    !assignee ||
+    isAssignable(assignee, getCustomerScope(customer).departmentId)
+  )
+    return references;
+  assertRule('assigneeUnavailable', assignee.id === previousAssigneeId);
+  return fields.customerId === previous?.customerId
+    ? references
+    : {...references, assignee: null};
 }

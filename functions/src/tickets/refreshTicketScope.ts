@@ -1,4 +1,4 @@
-import {buildQuery, ticketQueries} from '@servitakt/domain';
+import {buildQuery, isPublicAfterMove, ticketQueries} from '@servitakt/domain';
 import {ticketEventScopeStep} from '../history/eventSteps';
 import {refreshAttachmentScopeStep} from '../attachments/refreshAttachmentScope';
 import {defineJobStep} from '../jobs/jobStep';
@@ -11,7 +11,11 @@ export const refreshTicketScopeSteps = [
     ticketId => buildQuery(ticketQueries.entries, {equals: {ticketId}}),
     async (records, entry, ticketId) => {
       const {customerId, departmentId} = await records.get('tickets', ticketId);
-      records.update('ticketEntries', entry, {customerId, departmentId});
+      records.update('ticketEntries', entry, {
+        customerId,
+        departmentId,
+        isPublic: isPublicAfterMove(entry, customerId),
+      });
     },
   ),
   ticketNotificationsStep,

@@ -7,13 +7,17 @@ import {
 import type {RecordTransaction} from '../records/RecordTransaction';
 import {applyTicketStatus} from './applyTicketStatus';
 
-/** Returns a closed or paused ticket to the team after its customer has replied. */
+/** Returns a closed or paused ticket to the team after its customer has replied. The result may have another assignee. */
 export async function resumeTicket(
   records: RecordTransaction,
   ticket: Ticket,
-): Promise<void> {
+): Promise<Ticket> {
   const current = await records.get('workflowStatuses', ticket.statusId);
-  if (!current.isClosed && !current.pausesSla) return;
+  if (!current.isClosed && !current.pausesSla) return ticket;
   const statuses = await records.listAll(buildQuery(workflowQueries.statuses));
-  await applyTicketStatus(records, ticket, getResumedStatus(statuses, current));
+  return applyTicketStatus(
+    records,
+    ticket,
+    getResumedStatus(statuses, current),
+  );
 }

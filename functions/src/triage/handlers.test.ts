@@ -1,8 +1,10 @@
+import {randomUUID} from 'node:crypto';
 import {
   connectMailbox,
   type ConnectedMailbox,
 } from '@servitakt/dev/mail/connectMailbox';
 import {createCustomer} from '@servitakt/dev/testing/customerFactories';
+import {buildReplyPayload} from '@servitakt/dev/testing/replyFactories';
 import {setSlaPolicy} from '@servitakt/dev/testing/slaFactories';
 import {createTask} from '@servitakt/dev/testing/taskFactories';
 import {TestTenant} from '@servitakt/dev/testing/TestTenant';
@@ -42,6 +44,28 @@ describe('mergeTicket', () => {
     expect(await tenant.getRecord('tickets', source.id)).toMatchObject({
       isClosed: true,
       mergedIntoId: target.id,
+    });
+  });
+
+  test('redirects a queued note to the target', async () => {
+    const payload = {id: randomUUID(), ticketId: source.id, body: 'Toner'};
+    await merge(source, target);
+
+    await tenant.runCommand('addTicketNote', payload);
+
+    expect(await tenant.getRecord('ticketEntries', payload.id)).toMatchObject({
+      ticketId: target.id,
+    });
+  });
+
+  test('redirects a queued reply to the target', async () => {
+    const payload = buildReplyPayload(source.id);
+    await merge(source, target);
+
+    await tenant.runCommand('sendTicketReply', payload);
+
+    expect(await tenant.getRecord('ticketEntries', payload.id)).toMatchObject({
+      ticketId: target.id,
     });
   });
 

@@ -1,6 +1,7 @@
 import {
   attachmentQueries,
   buildQuery,
+  isPublicAfterMove,
   taskQueries,
   ticketQueries,
   triageQueries,
@@ -34,14 +35,20 @@ export const moveMergedRecordsSteps = [
     async (records, entry, sourceId) => {
       if (entry.kind === 'history') return;
       const fields = await readTargetFields(records, sourceId);
-      records.update('ticketEntries', entry, fields);
+      records.update('ticketEntries', entry, {
+        ...fields,
+        isPublic: isPublicAfterMove(entry, fields.customerId),
+      });
     },
   ),
   defineJobStep(
     ticketId => buildQuery(attachmentQueries.attachments, {equals: {ticketId}}),
     async (records, attachment, sourceId) => {
       const fields = await readTargetFields(records, sourceId);
-      records.update('attachments', attachment, fields);
+      records.update('attachments', attachment, {
+        ...fields,
+        isPublic: isPublicAfterMove(attachment, fields.customerId),
+      });
     },
   ),
   defineJobStep(

@@ -197,3 +197,42 @@ describe('deleteWorkflowStatus', () => {
     ).toHaveLength(RECORDS_PER_TRANSACTION + 1);
   });
 });
+
+describe('merged and spam tickets', () => {
+  const CLOSED_FIELDS = {statusId: 'review', isClosed: true};
+  let ticketIds: string[];
+
+  beforeEach(async () => {
+    const merged = await createTicket(tenant);
+    const spam = await createTicket(tenant);
+    await tenant.runCommand('mergeTicket', {
+      id: merged.id,
+      mergedIntoId: spam.id,
+    });
+    await tenant.runCommand('setTicketSpam', {id: spam.id, isSpam: true});
+    await createStatus({
+      isClosed: true,
+      allowedNext: [],
+    });
+    ticketIds = [merged.id, spam.id];
+  });
+
+  function getTickets(): Promise<Ticket[]> {
+    return Promise.all(ticketIds.map(id => tenant.getRecord('tickets', id)));
+  }
+
+  test('stay closed if their status no longer counts as closed', async () => {
+    await updateStatus('closed', {isClosed: false});
+
+    expect(await getTickets()).toMatchObject([CLOSED_FIELDS, CLOSED_FIELDS]);
+  });
+
+  test('stay closed if their status is deleted with an open target', async () => {
+    await tenant.runCommand('deleteWorkflowStatus', {
+      id: 'closed',
+      targetStatusId: 'inProgress',
+    });
+
+    expect(await getTickets()).toMatchObject([CLOSED_FIELDS, CLOSED_FIELDS]);
+  });
+});

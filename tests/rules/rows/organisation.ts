@@ -17,7 +17,11 @@ export const organisationRows: Rows = {
     changes: {tenantId: 'otherTenant'},
   },
   users: {
-    buildDocument: () => ({id: 'colleague', role: 'technician'}),
+    buildDocument: () => ({
+      id: 'colleague',
+      role: 'technician',
+      customerId: null,
+    }),
     changes: {role: 'admin'},
   },
   departments: {

@@ -23,6 +23,7 @@ export const KIND_APPEARANCE: Record<
   noteAdded: {icon: StickyNote, tone: 'warning'},
   slaBreached: {icon: AlarmClock, tone: 'danger'},
   dispatchFailed: {icon: UserX, tone: 'warning'},
+  ticketUnassigned: {icon: UserX, tone: 'warning'},
   trialEnding: {icon: Hourglass, tone: 'progress'},
   trialEnded: {icon: Lock, tone: 'danger'},
   callbackRequested: {icon: PhoneCall, tone: 'warning'},

@@ -33,6 +33,7 @@ export function useDescribeNotification(): (
         };
       case 'mailBounced':
       case 'followUpDue':
+      case 'ticketUnassigned':
       case 'dispatchFailed':
         return {
           title: t(`notifications.titles.${content.kind}`),

@@ -4,6 +4,7 @@ import {
   assertTransitionAllowed,
   buildFieldUpdate,
   buildTicket,
+  deriveCustomerChange,
   deriveStatusFields,
   deriveTicketFields,
   getInitialStatus,
@@ -75,19 +76,17 @@ export function useTicketCommands(): TicketCommands {
     async updateTicket(ticket, values, references) {
       const update = buildFieldUpdate(ticket, values);
       if (Object.keys(update.changes).length === 0) return true;
+      const fields = {...ticket, ...values};
       return submitCommand('updateTicket', update, {
         label: getTicketLabel(ticket),
         predict: () => [
           predictUpdate('tickets', ticket, {
-            ...deriveTicketFields(
-              {...ticket, ...values},
-              {...getTicketReferences(ticket), ...references},
-            ),
-            ...applyPriorityToSla(
-              ticket,
-              values.priority ?? ticket.priority,
-              tenant,
-            ),
+            ...deriveTicketFields(fields, {
+              ...getTicketReferences(ticket),
+              ...references,
+            }),
+            ...deriveCustomerChange(ticket, fields.customerId),
+            ...applyPriorityToSla(ticket, fields.priority, tenant),
           }),
         ],
       });

@@ -198,3 +198,20 @@ test('the list counts all tickets and pages to the oldest', async ({
     await expect(app.getTicketCard('The oldest')).toBeVisible({timeout: 500});
   }).toPass();
 });
+
+test('tapping outside a filled form sheet asks, and keeps the input', async ({
+  app,
+  page,
+  tenant,
+}) => {
+  await app.signInAs(tenant.admin);
+  await app.tapButton('Create new');
+  await app.tapRow('Customer');
+  await app.getField('Company name').fill('Albers');
+
+  await page.mouse.click(200, 60);
+  await expect(app.getButton('Keep')).toBeInViewport();
+  await app.tapButton('Keep');
+
+  await expect(app.getField('Company name')).toHaveValue('Albers');
+});

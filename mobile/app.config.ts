@@ -39,11 +39,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: NAVY,
     },
-    // Expo's Android template declares these, and the app uses none of them.
+    // Expo's Android template declares these, and the app uses neither. The camera
+    // needs WRITE_EXTERNAL_STORAGE below Android 10, so that one stays.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

@@ -3,7 +3,7 @@ import {randomUUID} from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import {openURL} from 'expo-linking';
 import {getLocales} from 'expo-localization';
-import {BackHandler} from 'react-native';
+import {AppState, BackHandler} from 'react-native';
 import type {Device} from './device';
 import {nativeNotifications} from './nativeNotifications';
 import {nativePermissions} from './nativePermissions';
@@ -11,6 +11,11 @@ import {nativeFileAccess} from './nativeFileAccess';
 
 // NetInfo would otherwise poll a Google host. Firestore reports whether the server is reachable.
 NetInfo.configure({reachabilityShouldRun: () => false});
+
+// iOS reports no connection change that happened in the background.
+AppState.addEventListener('change', state => {
+  if (state === 'active') void NetInfo.refresh();
+});
 
 const HAPTIC_EFFECTS = {
   lift: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),

@@ -33,6 +33,7 @@ interface Callables {
 export type CallFunction = <Name extends keyof Callables>(
   name: Name,
   input: Callables[Name]['input'],
+  timeoutMs?: number,
 ) => Promise<Callables[Name]['output']>;
 
 export function createFunctionCaller(
@@ -42,11 +43,14 @@ export function createFunctionCaller(
   return async <Name extends keyof Callables>(
     name: Name,
     input: Callables[Name]['input'],
+    timeoutMs?: number,
   ) => {
     const callable = functionsUrl
-      ? httpsCallableFromURL(functions, `${functionsUrl}/${name}`)
-      : httpsCallable(functions, name);
-    const {data} = await limitDuration(callable(input));
+      ? httpsCallableFromURL(functions, `${functionsUrl}/${name}`, {
+          timeout: timeoutMs,
+        })
+      : httpsCallable(functions, name, {timeout: timeoutMs});
+    const {data} = await limitDuration(callable(input), timeoutMs);
     return data as Callables[Name]['output'];
   };
 }

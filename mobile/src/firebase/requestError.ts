@@ -46,15 +46,15 @@ export function getErrorKind(error: unknown): RequestErrorKind {
   );
 }
 
-/** Rejects after `REQUEST_TIMEOUT_MS`, which does not cancel `request`. */
+/** Rejects after `timeoutMs`, which does not cancel `request`. */
 export function limitDuration<Result>(
   request: Promise<Result>,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () =>
-        reject(new TimeoutError(`No response within ${REQUEST_TIMEOUT_MS} ms`)),
-      REQUEST_TIMEOUT_MS,
+      () => reject(new TimeoutError(`No response within ${timeoutMs} ms`)),
+      timeoutMs,
     );
     request.then(resolve, reject).finally(() => clearTimeout(timer));
   });

@@ -1,5 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {AuditEntryScreen, AuditLogScreen} from '@app/features/audit';
 import {
   CallbackConvertScreen,
@@ -71,9 +71,15 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** Gives each record its own screen instance, so that no state carries over to another record. */
-function getRouteId({params}: {params: object | undefined}): string {
-  return JSON.stringify(params);
+/** Remounts a screen that is navigated to another record. `getId` would reorder the native stack instead. */
+function keyByParams({
+  route,
+  children,
+}: {
+  route: {params?: object};
+  children: ReactElement;
+}): ReactElement {
+  return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
 }
 
 export function AppNavigator(): ReactElement {
@@ -83,15 +89,15 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen
         name="TicketDetail"
         component={TicketDetailScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen name="TicketCreate" component={TicketCreateScreen} />
       <Stack.Screen
         name="TicketEdit"
         component={TicketEditScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
-      <Stack.Screen name="Task" component={TaskScreen} getId={getRouteId} />
+      <Stack.Screen name="Task" component={TaskScreen} layout={keyByParams} />
       <Stack.Group
         screenLayout={({children}) => (
           <PermissionGate
@@ -111,7 +117,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen
           name="RecurringEdit"
           component={RecurringEditScreen}
-          getId={getRouteId}
+          layout={keyByParams}
         />
       </Stack.Group>
       <Stack.Screen name="Search" component={SearchScreen} />
@@ -120,44 +126,44 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen
         name="CustomerEdit"
         component={CustomerEditScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="ContactDetail"
         component={ContactDetailScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="ContactCreate"
         component={ContactCreateScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="ContactEdit"
         component={ContactEditScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="CustomerDetail"
         component={CustomerDetailScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen name="Callbacks" component={CallbacksScreen} />
       <Stack.Screen name="CallbackCreate" component={CallbackCreateScreen} />
       <Stack.Screen
         name="CallbackDetail"
         component={CallbackDetailScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="CallbackEdit"
         component={CallbackEditScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="CallbackConvert"
         component={CallbackConvertScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen
@@ -172,12 +178,12 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen
         name="UserDetail"
         component={UserDetailScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="UserEdit"
         component={UserEditScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen name="Departments" component={DepartmentsScreen} />
       <Stack.Screen name="Roles" component={RolesScreen} />
@@ -185,12 +191,12 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen
         name="MailboxCreate"
         component={MailboxCreateScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen
         name="MailboxEdit"
         component={MailboxEditScreen}
-        getId={getRouteId}
+        layout={keyByParams}
       />
       <Stack.Screen name="CannedReplies" component={CannedRepliesScreen} />
       <Stack.Screen name="Signature" component={SignatureScreen} />
@@ -207,7 +213,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen
           name="StatusEdit"
           component={StatusEditScreen}
-          getId={getRouteId}
+          layout={keyByParams}
         />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="SlaSettings" component={SlaSettingsScreen} />
@@ -219,7 +225,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen
           name="CategoryEdit"
           component={CategoryEditScreen}
-          getId={getRouteId}
+          layout={keyByParams}
         />
       </Stack.Group>
       <Stack.Group
@@ -240,12 +246,12 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen
           name="AuditLog"
           component={AuditLogScreen}
-          getId={getRouteId}
+          layout={keyByParams}
         />
         <Stack.Screen
           name="AuditEntry"
           component={AuditEntryScreen}
-          getId={getRouteId}
+          layout={keyByParams}
         />
       </Stack.Group>
     </Stack.Navigator>

@@ -9,6 +9,9 @@ import type {FilePath, FileStore} from '@app/device/files';
 import type {CallFunction} from '@app/firebase/callables';
 import type {RecordGateway} from '@app/firebase/recordGateway';
 
+/** Lets one chunk through on a 32 kbit/s uplink. A shorter timeout would block the queue there. */
+const CHUNK_TIMEOUT_MS = 180_000;
+
 /** At 3 bytes a character, a name stays below the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 80;
 
@@ -52,17 +55,21 @@ export class AttachmentFiles {
       const payload = {id: info.id, size: info.size, index, data};
       const {
         results: [result],
-      } = await this.callFunction('executeCommands', {
-        commands: [
-          {
-            id,
-            type: 'uploadAttachmentChunk',
-            schemaVersion: SCHEMA_VERSION,
-            createdAt: Date.now(),
-            payload,
-          },
-        ],
-      });
+      } = await this.callFunction(
+        'executeCommands',
+        {
+          commands: [
+            {
+              id,
+              type: 'uploadAttachmentChunk',
+              schemaVersion: SCHEMA_VERSION,
+              createdAt: Date.now(),
+              payload,
+            },
+          ],
+        },
+        CHUNK_TIMEOUT_MS,
+      );
       if (!result)
         throw new Error(`Upload of chunk id=${id} failed transiently`);
       if (!result.isAccepted) return result.failure;

@@ -89,3 +89,31 @@ test('a forbidden source is removed from the device', async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('a confirmed change reaches a result without a listener', async () => {
+  const row = buildRow('watched');
+  (await openCache()).saveRows(WATCHED, [row], false);
+
+  (await openCache()).applyChanges([
+    {collection: 'tickets', record: row, changedFields: {description: 'new'}},
+  ]);
+
+  expect((await openCache()).getResult(WATCHED)?.rows).toMatchObject([
+    {description: 'new'},
+  ]);
+});
+
+test('a forbidden record leaves the stored lists', async () => {
+  const list = {...WATCHED, recordId: undefined, filters: []};
+  (await openCache()).saveRows(
+    list,
+    [buildRow('watched'), buildRow('other')],
+    false,
+  );
+
+  (await openCache()).forbidSource(WATCHED);
+
+  expect((await openCache()).getResult(list)?.rows).toEqual([
+    buildRow('other'),
+  ]);
+});

@@ -4,7 +4,9 @@ import {
   type CollectionName,
   type RecordMetadata,
 } from '@servitakt/domain';
-import type {QueryClient} from '@tanstack/react-query';
+import {replaceEqualDeep, type QueryClient} from '@tanstack/react-query';
+import type {PendingChange} from './pendingChange';
+import {applyPendingChanges} from './resolveRows';
 import {
   getCollectionKey,
   getSourceHash,
@@ -85,19 +87,27 @@ export class RecordCache {
   }
 
   saveRows(source: Source, rows: RecordMetadata[], hasMore: boolean): void {
-    const result = {rows, hasMore, receivedAt: Date.now()};
-    this.setResult(source, {...result, status: 'live'});
-
-    const key = this.keyPrefix + getSourceHash(source);
-    const json = serializeItem({
-      schemaVersion: SCHEMA_VERSION,
-      source,
-      ...result,
+    this.storeResult(source, {
+      rows,
+      hasMore,
+      receivedAt: Date.now(),
+      status: 'live',
     });
-    this.items.delete(key);
-    this.items.set(key, {source, length: json.length});
-    this.evictItems();
-    AsyncStorage.setItem(key, json).catch(reportStorageError);
+    if (rows.length === 0) this.forgetRecord(source);
+  }
+
+  /** Writes confirmed changes into the results that no listener updates. */
+  applyChanges(changes: readonly PendingChange[]): void {
+    for (const collection of new Set(
+      changes.map(change => change.collection),
+    )) {
+      const collectionChanges = changes.filter(
+        change => change.collection === collection,
+      );
+      this.rewriteStoredRows(collection, (source, rows) =>
+        applyPendingChanges(source, rows, collectionChanges),
+      );
+    }
   }
 
   /** Keeps the rows of a source whose listener has ended or failed. */
@@ -117,6 +127,7 @@ export class RecordCache {
   /** Drops the rows of a source that the user may no longer read. */
   forbidSource(source: Source): void {
     this.removeItem(this.keyPrefix + getSourceHash(source));
+    this.forgetRecord(source);
     this.setResult(source, {
       rows: [],
       hasMore: false,
@@ -128,6 +139,45 @@ export class RecordCache {
   clear(): Promise<void> {
     this.items.clear();
     return removeItems(this.keyPrefix);
+  }
+
+  /** Keeps a deleted or forbidden record from reappearing out of older results. */
+  private forgetRecord({collection, recordId}: Source): void {
+    if (recordId)
+      this.rewriteStoredRows(collection, (_source, rows) =>
+        rows.filter(({id}) => id !== recordId),
+      );
+  }
+
+  private rewriteStoredRows(
+    collection: CollectionName,
+    rewriteRows: (source: Source, rows: RecordMetadata[]) => RecordMetadata[],
+  ): void {
+    for (const {source} of [...this.items.values()]) {
+      const result =
+        source.collection === collection ? this.getResult(source) : undefined;
+      if (!result || result.status === 'live') continue;
+      const rows = rewriteRows(source, result.rows);
+      if (replaceEqualDeep(result.rows, rows) !== result.rows)
+        this.storeResult(source, {...result, rows});
+    }
+  }
+
+  private storeResult(source: Source, result: SourceResult): void {
+    this.setResult(source, result);
+    const {rows, hasMore, receivedAt} = result;
+    const key = this.keyPrefix + getSourceHash(source);
+    const json = serializeItem({
+      schemaVersion: SCHEMA_VERSION,
+      source,
+      rows,
+      hasMore,
+      receivedAt,
+    });
+    this.items.delete(key);
+    this.items.set(key, {source, length: json.length});
+    this.evictItems();
+    AsyncStorage.setItem(key, json).catch(reportStorageError);
   }
 
   private setResult(source: Source, result: SourceResult): void {

@@ -91,6 +91,16 @@ export class SyncClient {
     ]);
     await this.removeUnusedFiles();
     this.subscriptions = [
+      this.queue.store.subscribe(({entries}, previous) => {
+        const deliveredEntries = previous.entries.filter(
+          ({id, state}) =>
+            state.status === 'acknowledged' &&
+            !entries.some(entry => entry.id === id),
+        );
+        this.cache.applyChanges(
+          deliveredEntries.flatMap(({changes}) => changes),
+        );
+      }),
       this.device.watchConnection(isDeviceConnected => {
         this.connection.setState({isDeviceConnected});
         void this.records.setNetworkEnabled(isDeviceConnected);

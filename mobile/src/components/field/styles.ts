@@ -22,7 +22,7 @@ export const useStyles = createStyles(({colors, tones}) => ({
     paddingHorizontal: 14,
     paddingVertical: space.sm,
   },
-  multilineInput: {minHeight: 96, textAlignVertical: 'top'},
+  multilineInput: {minHeight: 96, maxHeight: 200, textAlignVertical: 'top'},
   picker: {gap: 10, paddingHorizontal: 14, paddingVertical: space.xxs},
   pickerValue: {flex: 1},
 }));

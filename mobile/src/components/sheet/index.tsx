@@ -4,7 +4,10 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
+import {NavigationContext} from '@react-navigation/native';
 import {
+  use,
+  useId,
   useEffect,
   useEffectEvent,
   type ReactElement,
@@ -62,7 +65,16 @@ export function Sheet({
   const {top} = useSafeAreaInsets();
   const {height} = useWindowDimensions();
 
+  // The portal host does not key its children, so a replacing sheet would inherit this one's closed state.
+  const key = useId();
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = use(NavigationContext);
+
   const closeSheet = useEffectEvent(onClose);
+  useEffect(
+    () => navigation?.addListener('blur', () => closeSheet()),
+    [navigation],
+  );
   useEffect(() => {
     Keyboard.dismiss();
     return device.interceptBackButton(() => closeSheet());
@@ -71,6 +83,7 @@ export function Sheet({
   return (
     <Portal>
       <Animated.View
+        key={key}
         role="dialog"
         aria-modal
         aria-label={title}

@@ -106,6 +106,7 @@ test('the Android manifest requests only the permissions in use', () => {
   expect(permissions?.sort()).toEqual([
     'android.permission.INTERNET',
     'android.permission.VIBRATE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

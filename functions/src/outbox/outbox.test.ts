@@ -3,6 +3,8 @@ import {TestTenant} from '@servitakt/dev/testing/TestTenant';
 import {DAY_MS, MINUTE_MS} from '@servitakt/domain';
 import {deliverMail, MAX_ATTEMPT_COUNT, queueMail} from './outbox';
 
+jest.mock('firebase-functions/logger');
+
 /** Queues a mail that is due tomorrow, so that the emulator's trigger skips it. */
 async function setUpOutbox() {
   const clock = {now: Date.now() + DAY_MS};

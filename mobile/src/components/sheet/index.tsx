@@ -5,18 +5,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {NavigationContext} from '@react-navigation/native';
-import {
-  use,
-  useId,
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {use, useId, useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLatestCallback} from '@app/hooks/useLatestCallback';
 import {useDependencies} from '@app/providers/DependenciesContext';
 import {MOTION_DURATION_MS, space} from '@app/theme';
 import {KeyboardSpacer} from '../keyboard-spacer';
@@ -70,15 +64,16 @@ export function Sheet({
   // Undefined for a sheet that belongs to no screen.
   const navigation = use(NavigationContext);
 
-  const closeSheet = useEffectEvent(onClose);
+  // BottomSheet's closing animation calls the `onClose` that it captured earlier.
+  const closeSheet = useLatestCallback(onClose);
   useEffect(
-    () => navigation?.addListener('blur', () => closeSheet()),
-    [navigation],
+    () => navigation?.addListener('blur', closeSheet),
+    [navigation, closeSheet],
   );
   useEffect(() => {
     Keyboard.dismiss();
-    return device.interceptBackButton(() => closeSheet());
-  }, [device]);
+    return device.interceptBackButton(closeSheet);
+  }, [device, closeSheet]);
 
   return (
     <Portal>
@@ -98,7 +93,7 @@ export function Sheet({
           maxDynamicContentSize={height - top - space.xl}
           topInset={top}
           animationConfigs={ANIMATION}
-          onClose={onClose}
+          onClose={closeSheet}
           backdropComponent={Backdrop}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}>

@@ -26,12 +26,9 @@ const keyListers: {
 
 function listKeys<Type extends CommandType>(
   type: Type,
-  payload: unknown,
+  payload: PayloadOf<Type>,
 ): RecordKey[] {
-  const listPayloadKeys = keyListers[type];
-  if (!listPayloadKeys) return [];
-  const result = commandDefinitions[type].payloadSchema.safeParse(payload);
-  return result.success ? listPayloadKeys(result.data as PayloadOf<Type>) : [];
+  return keyListers[type]?.(payload) ?? [];
 }
 
 /** Fills the transaction's cache in the round trip that reads the session. It decides nothing. */
@@ -39,10 +36,12 @@ export async function prefetchRecords(
   records: RecordTransaction,
   {type, payload}: Command,
 ): Promise<void> {
-  if (!isCommandType(type)) return;
+  if (!isCommandType(type) || !keyListers[type]) return;
+  const result = commandDefinitions[type].payloadSchema.safeParse(payload);
+  if (!result.success) return;
   await Promise.all(
-    listKeys(type, payload).flatMap(([collection, id]) =>
-      id ? [records.find(collection, id)] : [],
+    listKeys(type, result.data as PayloadOf<CommandType>).flatMap(
+      ([collection, id]) => (id ? [records.find(collection, id)] : []),
     ),
   );
 }

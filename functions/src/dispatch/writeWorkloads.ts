@@ -1,16 +1,7 @@
 import {getRecordPath, type Ticket} from '@servitakt/domain';
-import {
-  FieldValue,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
 import type {RecordChange} from '../records/buildAuditEntry';
-
-interface WriteTarget {
-  firestore: Firestore;
-  transaction: Transaction;
-  tenantId: string;
-}
+import type {WriteTarget} from '../records/writeChanges';
 
 /** Applies the ticket changes among `changes` to the assignees' workloads. Increments need no read. */
 export function writeWorkloads(

@@ -1,9 +1,7 @@
 import {
   collectionDefinitions,
-  encodeFields,
   FailureError,
   getChangedFields,
-  getCollectionPath,
   getRecordPath,
   type CollectionName,
   type CounterName,
@@ -15,20 +13,18 @@ import DataLoader from 'dataloader';
 import {
   FieldPath,
   type DocumentSnapshot,
-  type Firestore,
   type Query,
-  type Transaction,
 } from 'firebase-admin/firestore';
-import {selectPrimaryChanges} from '../audit/selectPrimaryChanges';
-import {writeWorkloads} from '../dispatch/writeWorkloads';
-import {projectChange, type ProjectedCollection} from '../portal/projectChange';
-import {
-  buildAuditEntry,
-  type Actor,
-  type RecordChange,
-} from './buildAuditEntry';
+import type {ProjectedCollection} from '../portal/projectChange';
+import type {Actor, RecordChange} from './buildAuditEntry';
 import {buildFirestoreQuery, decodeRecord} from './firestoreQuery';
 import type {NumberAllocator} from './NumberAllocator';
+import {
+  addMetadata,
+  generateId,
+  writeChanges,
+  type WriteTarget,
+} from './writeChanges';
 
 /** Audit entries are append-only, counters change through `allocateNumber`, and workloads and projections follow their source. */
 type WritableCollection = Exclude<
@@ -36,12 +32,8 @@ type WritableCollection = Exclude<
   'auditEntries' | 'counters' | 'workloads' | ProjectedCollection
 >;
 
-interface TransactionSetup {
-  firestore: Firestore;
-  transaction: Transaction;
+interface TransactionSetup extends WriteTarget {
   numbers: NumberAllocator;
-  tenantId: string;
-  now: number;
 }
 
 /**
@@ -141,9 +133,7 @@ export class RecordTransaction {
   }
 
   generateId(): string {
-    return this.setup.firestore
-      .collection(getCollectionPath(this.tenantId, 'auditEntries'))
-      .doc().id;
+    return generateId(this.setup.firestore);
   }
 
   allocateNumber(counter: CounterName): Promise<number> {
@@ -158,7 +148,7 @@ export class RecordTransaction {
     if (this.changes.has(this.getPath(collection, draft.id))) {
       throw new FailureError({kind: 'alreadyExists'});
     }
-    const after = parseRecord(collection, this.addMetadata(draft));
+    const after = parseRecord(collection, addMetadata(this.setup, draft));
     this.bufferChange({collection, id: draft.id, before: null, after});
     return after;
   }
@@ -209,59 +199,7 @@ export class RecordTransaction {
     const changes = [...this.changes.values()].filter(
       ({before, after}) => before ?? after,
     );
-    for (const change of changes) {
-      this.writeChange(change);
-      this.writeProjection(change);
-    }
-    writeWorkloads(this.setup, changes);
-
-    const auditedChanges = changes.filter(
-      ({collection}) => !collectionDefinitions[collection].isUnaudited,
-    );
-    const primaryChanges = selectPrimaryChanges(auditedChanges, this.actor);
-    const transactionId = this.generateId();
-    for (const change of auditedChanges) {
-      const id = this.generateId();
-      const entry = buildAuditEntry(change, {
-        id,
-        actor: this.actor,
-        cause,
-        transactionId,
-        isDerived: !primaryChanges.includes(change),
-        at: this.now,
-      });
-      this.writeChange({
-        collection: 'auditEntries',
-        id,
-        before: null,
-        after: this.addMetadata(entry),
-      });
-    }
-  }
-
-  private writeChange({collection, id, before, after}: RecordChange): void {
-    const {firestore, transaction} = this.setup;
-    const reference = firestore.doc(this.getPath(collection, id));
-    if (!after) {
-      transaction.delete(reference);
-    } else if (before) {
-      transaction.update(
-        reference,
-        encodeFields({...getChangedFields(before, after), updatedAt: this.now}),
-      );
-    } else {
-      transaction.create(reference, encodeFields(after));
-    }
-  }
-
-  private writeProjection(change: RecordChange): void {
-    const write = projectChange(change);
-    if (!write) return;
-    const {firestore, transaction} = this.setup;
-    const reference = firestore.doc(this.getPath(write.collection, change.id));
-    if (write.document)
-      transaction.set(reference, encodeFields(write.document));
-    else transaction.delete(reference);
+    writeChanges(this.setup, changes, {actor: this.actor, cause});
   }
 
   /** Keeps the first `before`, so that several changes to one record form one write. */
@@ -272,15 +210,6 @@ export class RecordTransaction {
       isDerived: this.isDeriving,
     };
     this.changes.set(path, {...firstChange, after: change.after});
-  }
-
-  private addMetadata(draft: object): object {
-    return {
-      ...draft,
-      tenantId: this.tenantId,
-      createdAt: this.now,
-      updatedAt: this.now,
-    };
   }
 
   private getPath(collection: CollectionName, id: string): string {

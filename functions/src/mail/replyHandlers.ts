@@ -79,7 +79,9 @@ export const sendTicketReply: CommandHandler<'sendTicketReply'> = async (
   ]);
   const earlierMails = publicEntries.filter(hasMessageId).reverse();
   const mailbox = await chooseMailbox(records, earlierMails.at(-1)?.mailboxId);
-  stopResponseClock(records, ticket);
+  // Without a requester's address, any recipient may be the one who asked.
+  if (isPublic || ticket.requesterEmail === null)
+    stopResponseClock(records, ticket);
   if (!mailbox) {
     await createPortalReply(context, ticket, payload);
     return;

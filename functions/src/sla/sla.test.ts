@@ -116,6 +116,23 @@ describe('the response clock', () => {
     expect(await getResponseInstant(id)).toBe(clock.getNow());
   });
 
+  test('keeps running after a reply only to a third party', async () => {
+    const mailbox = await connectMailbox(tenant);
+    await mailbox.receive({
+      from: 'anna@berger.example',
+      subject: 'Printer',
+      text: 'Request',
+    });
+    const {id} = (await tenant.listRecords('tickets'))[0]!;
+
+    await tenant.runCommand(
+      'sendTicketReply',
+      buildReplyPayload(id, {to: 'sales@supplier.example'}),
+    );
+
+    expect(await getResponseInstant(id)).toBeNull();
+  });
+
   test('stops with a recorded response', async () => {
     const {id} = await createTicket(tenant);
 

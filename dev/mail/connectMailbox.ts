@@ -72,7 +72,10 @@ export async function connectMailbox(
 ): Promise<ConnectedMailbox> {
   const payload = {...buildMailboxPayload({address, port}), ...fields};
   const {id, email, connection} = payload;
-  await tenant.runCommand('addMailbox', payload);
+  // Dovecot stores a future receipt time as now, so a mailbox must not start in the future.
+  const getNow = (): number =>
+    Math.min(tenant.dependencies.getNow(), Date.now());
+  await tenant.withClock(getNow).runCommand('addMailbox', payload);
 
   const deliver: ConnectedMailbox['deliver'] = async (...sources) => {
     const receivedAt = tenant.dependencies.getNow();

@@ -106,6 +106,10 @@ export class TestTenant {
     return new TestTenant(dependencies, decodeRecord<'users'>(docs[0]));
   }
 
+  withClock(getNow: () => number): TestTenant {
+    return new TestTenant({...this.dependencies, getNow}, this.admin);
+  }
+
   get id(): string {
     return this.admin.tenantId;
   }

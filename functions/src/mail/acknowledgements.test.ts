@@ -78,7 +78,7 @@ test('none is sent for mail from before the mailbox was connected', async () => 
   await appendMails(
     mailbox,
     [await composeMail(REQUEST)],
-    clock.getNow() - DAY_MS,
+    Date.now() - DAY_MS,
   );
 
   expect(await mailbox.poll()).toMatchObject([{outcome: 'created'}]);

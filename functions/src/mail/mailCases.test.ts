@@ -79,6 +79,7 @@ async function arrangeStartingState() {
   }
   const mailbox = await connectMailbox(tenant, {
     email: 'support@systemhaus.example',
+    importFromDay: '2020-01-01',
   });
   await mailbox.receive({
     from: 'empfang@kanzlei-berger.example',

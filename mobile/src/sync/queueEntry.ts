@@ -65,6 +65,16 @@ export function isPending({state}: QueueEntry): boolean {
   return state.status === 'queued' || state.status === 'acknowledged';
 }
 
+export function createsRecord(
+  {changes}: QueueEntry,
+  recordId: string | undefined,
+): boolean {
+  return changes.some(
+    ({record, changedFields}) =>
+      changedFields === null && record.id === recordId,
+  );
+}
+
 /** Whether the user must retry or dismiss the entry. */
 export function isProblem(entry: QueueEntry): boolean {
   return !isPending(entry);

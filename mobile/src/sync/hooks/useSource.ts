@@ -4,7 +4,7 @@ import {useEffect, useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useStableValue} from '@app/hooks/useStableValue';
-import {isPending} from '../queueEntry';
+import {createsRecord, isPending, isQueued} from '../queueEntry';
 import {applyPendingChanges, estimateRows} from '../resolveRows';
 import {getSourceKey, type Source, type SourceResult} from '../source';
 import {useSyncClient} from '../SyncContext';
@@ -50,9 +50,15 @@ export function useSource<Name extends CollectionName>(
   const source = useStableValue(requestedSource);
   const isOnline = useIsOnline();
 
+  // A record whose creation is still queued does not exist on the server, so there is nothing to watch.
+  const isUnsent = useStore(queue.store, ({entries}) =>
+    entries.some(
+      entry => isQueued(entry) && createsRecord(entry, source?.recordId),
+    ),
+  );
   useEffect(
-    () => (source ? sources.subscribe(source) : undefined),
-    [sources, source],
+    () => (source && !isUnsent ? sources.subscribe(source) : undefined),
+    [sources, source, isUnsent],
   );
   const {data: result} = useQuery<SourceResult>({
     queryKey: source ? getSourceKey(source) : ['none'],

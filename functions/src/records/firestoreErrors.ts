@@ -21,7 +21,21 @@ export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   );
 }
 
+/**
+ * When one of several parallel reads aborts a transaction, the others fail with
+ * INVALID_ARGUMENT. Only the message tells this from a malformed request.
+ */
+export function isClosedTransactionError(error: unknown): boolean {
+  return (
+    hasGrpcStatus(error, GrpcStatus.INVALID_ARGUMENT) &&
+    String(error).includes('Transaction is invalid or closed')
+  );
+}
+
 /** Whether the same operation can succeed later. */
 export function isTransientError(error: unknown): boolean {
-  return TRANSIENT_STATUSES.some(status => hasGrpcStatus(error, status));
+  return (
+    isClosedTransactionError(error) ||
+    TRANSIENT_STATUSES.some(status => hasGrpcStatus(error, status))
+  );
 }

@@ -1,11 +1,11 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {GrpcStatus, type Transaction} from 'firebase-admin/firestore';
 import type {Dependencies} from '../dependencies';
-import {hasGrpcStatus} from './firestoreErrors';
+import {hasGrpcStatus, isClosedTransactionError} from './firestoreErrors';
 import {NumberAllocator} from './NumberAllocator';
 import {RecordTransaction} from './RecordTransaction';
 
-const MAX_COUNTER_ATTEMPTS = 30;
+const MAX_ATTEMPT_COUNT = 30;
 const BASE_BACKOFF_MS = 20;
 const MAX_BACKOFF_MS = 1500;
 
@@ -50,7 +50,9 @@ export async function runAuditedTransaction<Result>(
       const isCounterStale =
         numbers?.hasAllocations &&
         hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION);
-      if (!isCounterStale || attempt === MAX_COUNTER_ATTEMPTS) throw error;
+      const isRetryable =
+        isCounterStale === true || isClosedTransactionError(error);
+      if (!isRetryable || attempt === MAX_ATTEMPT_COUNT) throw error;
       await sleep(
         Math.random() *
           Math.min(MAX_BACKOFF_MS, BASE_BACKOFF_MS * 2 ** attempt),

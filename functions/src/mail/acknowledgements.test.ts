@@ -75,11 +75,7 @@ test.each<MailFields>([
 });
 
 test('none is sent for mail from before the mailbox was connected', async () => {
-  await appendMails(
-    mailbox,
-    [await composeMail(REQUEST)],
-    Date.now() - DAY_MS,
-  );
+  await appendMails(mailbox, [await composeMail(REQUEST)], Date.now() - DAY_MS);
 
   expect(await mailbox.poll()).toMatchObject([{outcome: 'created'}]);
   expect(await fetchAcknowledgements()).toEqual([]);

@@ -12,6 +12,7 @@ import {
 import type {Dependencies} from '../dependencies';
 import {addTenantUser} from '../organisation/addTenantUser';
 import {runAuditedTransaction} from '../records/runAuditedTransaction';
+import {generateId} from '../records/writeChanges';
 
 interface TrialApplicant {
   userId: string;
@@ -27,7 +28,7 @@ export function createTrialTenant(
   dependencies: Pick<Dependencies, 'firestore' | 'getNow'>,
   {userId, email, language, registration}: TrialApplicant,
 ): Promise<User> {
-  const tenantId = dependencies.firestore.collection('tenants').doc().id;
+  const tenantId = generateId(dependencies.firestore);
   const userName =
     registration?.userName ?? email.slice(0, email.lastIndexOf('@'));
 
